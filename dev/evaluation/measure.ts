@@ -1,0 +1,5 @@
+export interface Measure {
+  name: string;
+  correctCount: number;
+  totalCount: number;
+}
