@@ -1,7 +1,16 @@
-import { Camera as ExpoCamera, CameraView as ExpoCameraView, type BarcodeSettings } from 'expo-camera';
-import { useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
+import {
+  Camera as ExpoCamera,
+  CameraView as ExpoCameraView,
+  type BarcodeSettings,
+} from 'expo-camera';
+import {
+  useImperativeHandle,
+  useRef,
+  type ComponentType,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { StyleSheet } from 'react-native';
-
 import type { PermissionStatus } from './permission-status';
 
 export interface ScannedBarcode {
@@ -35,12 +44,18 @@ const BARCODE_SETTINGS: BarcodeSettings = {
 };
 const PICTURE_OPTIONS = { quality: 0.8, shutterSound: false };
 
-function CameraView({ ref, isTorchOn, onBarcodeScanned, onMountError }: CameraViewProps) {
+function CameraView({
+  ref,
+  isTorchOn,
+  onBarcodeScanned,
+  onMountError,
+}: CameraViewProps): ReactElement {
   const nativeViewRef = useRef<ExpoCameraView>(null);
 
   useImperativeHandle(ref, () => ({
     takePicture: async () => {
-      if (!nativeViewRef.current) throw new Error('takePicture was called on an unmounted CameraView');
+      if (!nativeViewRef.current)
+        throw new Error('takePicture was called on an unmounted CameraView');
       const picture = await nativeViewRef.current.takePictureAsync(PICTURE_OPTIONS);
       return picture.uri;
     },

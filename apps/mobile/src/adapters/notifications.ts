@@ -1,7 +1,6 @@
 import { isRunningInExpoGo, PermissionStatus as ExpoPermissionStatus } from 'expo';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
-
 import type { PermissionStatus } from './permission-status';
 
 /** The native APNs or FCM token, in the shape of the `PUT /push-token` body. */
@@ -77,7 +76,9 @@ export const notifications: Notifications = {
     });
   },
   getPushToken: async () =>
-    isRunningInExpoGo() ? null : convertPushToken(await ExpoNotifications.getDevicePushTokenAsync()),
+    isRunningInExpoGo()
+      ? null
+      : convertPushToken(await ExpoNotifications.getDevicePushTokenAsync()),
   addPushTokenListener: (listener) => {
     // In Expo Go on Android, subscribing throws.
     if (isRunningInExpoGo()) return () => undefined;

@@ -2,9 +2,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 export type PhotoResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' }
-  | { status: 'permissionDenied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'permissionDenied' };
 
 /** A value for `FormData.append`. React Native streams a file from its `uri`. */
 type UploadPart = Blob | { uri: string; name: string; type: string };
@@ -54,7 +52,8 @@ export const photos: Photos = {
     if (!permission.granted) return { status: 'permissionDenied' };
     return convertPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
   },
-  pickPhoto: async () => convertPickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
+  pickPhoto: async () =>
+    convertPickerResult(await ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS)),
   createUploadPart: async (uri) => ({
     uri: await saveJpeg(uri, UPLOAD_JPEG),
     name: 'photo.jpg',

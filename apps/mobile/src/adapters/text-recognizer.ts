@@ -2,8 +2,7 @@ import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recogn
 import { isRunningInExpoGo } from 'expo';
 
 type TextRecognitionResult =
-  | { status: 'recognized'; lines: Pick<TextLine, 'text' | 'frame'>[] }
-  | { status: 'notAvailable' };
+  { status: 'recognized'; lines: Pick<TextLine, 'text' | 'frame'>[] } | { status: 'notAvailable' };
 
 export interface TextRecognizer {
   /** Reads the image at `uri` on the device, without a connection. */
@@ -15,7 +14,9 @@ export const textRecognizer: TextRecognizer = {
     // Expo Go does not contain the ML Kit native module.
     if (isRunningInExpoGo()) return { status: 'notAvailable' };
     const { blocks } = await TextRecognition.recognize(uri);
-    const lines = blocks.flatMap((block) => block.lines).map(({ text, frame }) => ({ text, frame }));
+    const lines = blocks
+      .flatMap((block) => block.lines)
+      .map(({ text, frame }) => ({ text, frame }));
     return { status: 'recognized', lines };
   },
 };
