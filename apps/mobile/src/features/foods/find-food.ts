@@ -1,0 +1,44 @@
+import type { Food } from './food';
+import { findHeadTerm } from './head-term';
+import { findPreservedFood } from './preserved-form';
+import { tokenizeText } from './tokenize';
+
+export interface FoodMatch {
+  food: Food;
+  /** The food's name in the text's own dialect: "Cilantro" where the food is Coriander. */
+  term: string;
+}
+
+/** Twice the item limit of a household, so that one inventory never evicts itself. */
+const MAX_CACHE_SIZE = 5000;
+
+const matchesByText = new Map<string, FoodMatch | undefined>();
+
+function computeMatch(text: string): FoodMatch | undefined {
+  const tokens = tokenizeText(text);
+  const head = findHeadTerm(tokens);
+  if (!head) {
+    return undefined;
+  }
+  const preservedFood = findPreservedFood(head.food, tokens);
+  if (preservedFood) {
+    return { food: preservedFood, term: preservedFood.name };
+  }
+  return { food: head.food, term: head.kind === 'keyword' ? head.food.name : head.term };
+}
+
+/** Matches an item name, product title, receipt row or ingredient to the dictionary. Memoised. */
+export function matchFood(text: string): FoodMatch | undefined {
+  if (!matchesByText.has(text)) {
+    if (matchesByText.size >= MAX_CACHE_SIZE) {
+      matchesByText.clear();
+    }
+    matchesByText.set(text, computeMatch(text));
+  }
+  return matchesByText.get(text);
+}
+
+/** Returns the food that text names: Whole milk for "Acme Whole Milk 2L". */
+export function findFood(text: string): Food | undefined {
+  return matchFood(text)?.food;
+}

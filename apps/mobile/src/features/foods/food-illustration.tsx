@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+
+import { findFood } from './find-food';
+import { Illustration } from './illustration';
+import { SEED_CATEGORY_ILLUSTRATIONS, type SeedKey } from './seed-categories';
+
+interface FoodIllustrationProps {
+  /** Any text that a user or a shop gave the food. */
+  name: string;
+  seedKey?: SeedKey | null;
+  imageUrl?: string | null;
+  size: number;
+}
+
+const PHOTO_RADIUS_RATIO = 0.25;
+
+/** Shows the product photo, else (also when it fails to load) the food's picture, else the category's. */
+export function FoodIllustration({
+  name,
+  seedKey,
+  imageUrl,
+  size,
+}: FoodIllustrationProps): ReactElement {
+  // Holds the address, not a flag, because a list recycles this component for other items.
+  const [failedImageUrl, setFailedImageUrl] = useState<string>();
+
+  if (imageUrl && imageUrl !== failedImageUrl) {
+    return (
+      <Image
+        testID="product-photo"
+        source={{ uri: imageUrl }}
+        recyclingKey={imageUrl}
+        accessible={false}
+        style={{ width: size, height: size, borderRadius: size * PHOTO_RADIUS_RATIO }}
+        onError={() => {
+          setFailedImageUrl(imageUrl);
+        }}
+      />
+    );
+  }
+  const illustration =
+    findFood(name)?.illustration ?? SEED_CATEGORY_ILLUSTRATIONS[seedKey ?? 'other'];
+  return <Illustration name={illustration} size={size} />;
+}

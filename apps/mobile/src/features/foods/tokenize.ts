@@ -1,0 +1,45 @@
+import { foldText } from '../../shared/text';
+import spellings from './data/spellings.json';
+
+// "goat's" -> "goats"
+const APOSTROPHE = /'/g;
+// "half & half, 2l" -> "half", "&", "half", ",", "l"
+const WORD_OR_SEPARATOR = /[a-z]+|[&,;:()]/g;
+// "eggs", but not "bass" or "hummus"
+const PLURAL_ENDING = /([a-z][^su])s$/;
+// "tomatoe", "peache", "berrie": what PLURAL_ENDING leaves of "-es"
+const RESIDUAL_E = /(i|o|ch|sh|x|ss)e$/;
+// "berry", to meet "berries" at "berri"
+const FINAL_Y = /y$/;
+
+const SPELLINGS = new Map(Object.entries(spellings));
+
+/** Plurals that name a food although their singular is an adjective or a different food. */
+const INVARIANT_WORDS = new Set(['greens', 'crisps', 'sweets', 'chips', 'franks', 'wraps']);
+
+const tokensByWord = new Map<string, string>();
+
+function stemWord(word: string): string {
+  if (INVARIANT_WORDS.has(word)) {
+    return word;
+  }
+  return word.replace(PLURAL_ENDING, '$1').replace(RESIDUAL_E, '$1').replace(FINAL_Y, 'i');
+}
+
+function getToken(word: string): string {
+  let token = tokensByWord.get(word);
+  if (token === undefined) {
+    token = stemWord(SPELLINGS.get(word) ?? word);
+    tokensByWord.set(word, token);
+  }
+  return token;
+}
+
+/**
+ * Splits text into tokens that are equal across case, accents, plurals and regional spellings.
+ * Digits are dropped. Punctuation that ends a phrase is kept as a token of its own.
+ */
+export function tokenizeText(text: string): string[] {
+  const words = foldText(text).replace(APOSTROPHE, '').match(WORD_OR_SEPARATOR) ?? [];
+  return words.map(getToken);
+}
