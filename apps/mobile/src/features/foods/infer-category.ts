@@ -8,8 +8,8 @@ import { SEED_CATEGORY_NAMES, type SeedCategoryName, type SeedKey } from './seed
 import { tokenizeText } from './tokenize';
 import { isTypoOf } from './typo';
 
-/** Shorter words are too often one edit from an unrelated food: "salon", "paper". */
-const MIN_CORRECTED_TOKEN_LENGTH = 6;
+/** Shorter words are too often one edit from an unrelated food: "lamp", "mink". */
+const MIN_CORRECTED_TOKEN_LENGTH = 5;
 
 /** Words and brands that name no food but belong to one aisle: "sparkling", "boneless". */
 const CUE_INDEX = createPhraseIndex(
