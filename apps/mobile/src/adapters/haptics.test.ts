@@ -1,0 +1,10 @@
+import { impactAsync } from 'expo-haptics';
+import { haptics } from './haptics';
+
+jest.mock('expo-haptics');
+
+it('plays a light impact', () => {
+  haptics.playLightImpact();
+
+  expect(impactAsync).toHaveBeenCalledWith('light');
+});
