@@ -166,6 +166,7 @@ describe('quantities', () => {
     [['LEMONS 2 x £0.49 0.98'], 2, 'pcs'],
     [['LEMONS', 'Qty 2 @ $0.49 each 0.98'], 2, 'pcs'],
     [['LEMONS 0.98', '2 @ 0.49'], 2, 'pcs'],
+    [['LEMONS 0.98', 'Qty 2 $0.49 ea'], 2, 'pcs'],
     [['2 LEMONS 0.98'], 2, 'pcs'],
     [['LEMONS', '0.490 kg NET @ $2.00/kg 0.98'], 0.49, 'kg'],
     [['LEMONS', '2.00 lb @ 1 lb /0.49 0.98 N'], 0.907, 'kg'],
@@ -174,6 +175,12 @@ describe('quantities', () => {
     [['LEMONS 0G 0.98'], 1, 'pcs'],
   ])('reads %j as %d %s', (rows, quantity, unit) => {
     expect(parseRows(...rows)).toMatchObject([{ name: 'Lemons', quantity, unit, price: 0.98 }]);
+  });
+
+  it('does not take row numbers for counts', () => {
+    const candidates = parseRows('1 MILK 1.45', '2 BREAD 0.90', '3 EGGS 2.00');
+
+    expect(candidates.map(({ quantity }) => quantity)).toEqual([1, 1, 1]);
   });
 
   it('gives a weight to the name below it when the amounts agree', () => {

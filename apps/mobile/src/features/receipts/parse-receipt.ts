@@ -5,7 +5,7 @@ import { classifyRow } from './parser/classify-row';
 import { expandDescription, formatName } from './parser/clean-name';
 import { findPurchaseSection } from './parser/find-purchase-section';
 import { groupRows, type ReceiptLine } from './parser/group-rows';
-import { calculateQuantity, type Measurement } from './parser/read-quantity';
+import { calculateQuantity, readPackCounts, type Measurement } from './parser/read-quantity';
 import { readRow } from './parser/read-row';
 
 export interface ReceiptCandidate extends Measurement {
@@ -18,12 +18,10 @@ export interface ReceiptCandidate extends Measurement {
   price: number | null;
 }
 
-function createCandidate({
-  description,
-  price,
-  measurement,
-  department,
-}: Purchase): ReceiptCandidate {
+function createCandidate(
+  { description, price, measurement, department }: Purchase,
+  packCount = 1,
+): ReceiptCandidate {
   const expandedText = expandDescription(description);
   const seedKey = classifyFood(expandedText, { department, isWeighed: measurement?.unit === 'kg' });
   return {
@@ -31,7 +29,7 @@ function createCandidate({
     name: formatName(expandedText) || description,
     categoryName: SEED_CATEGORY_NAMES[seedKey ?? 'other'],
     isFood: seedKey !== null,
-    ...calculateQuantity(description, measurement),
+    ...calculateQuantity(description, measurement ?? { quantity: packCount, unit: 'pcs' }),
     price,
   };
 }
@@ -39,5 +37,7 @@ function createCandidate({
 /** Returns one candidate per purchase row. Lines without frames must be in reading order. */
 export function parseReceipt(lines: readonly ReceiptLine[]): ReceiptCandidate[] {
   const rows = groupRows(lines).map(readRow).map(classifyRow);
-  return buildPurchases(findPurchaseSection(rows)).map(createCandidate);
+  const purchases = buildPurchases(findPurchaseSection(rows));
+  const packCounts = readPackCounts(purchases.map(({ description }) => description));
+  return purchases.map((purchase, index) => createCandidate(purchase, packCounts[index]));
 }

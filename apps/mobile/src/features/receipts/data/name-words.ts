@@ -8,7 +8,7 @@ export const OWN_LABELS = [
   'presidents choice', 'private selection', 'prsl', 'psst', 'pub', 'publix', 'sainsburys',
   'selection', 'shoprite', 'sig', 'signature select', 'simple truth', 'srbb', 'ssttd', 'sto',
   'supervalu', 'sv', 'taste the difference', 'tesco', 'tj', 'tjs', 'trader joes', 'ttd', 'waitrose',
-  'wegmans', 'wfm', 'winco', 'woolworths', 'wr',
+  'wegmans', 'wfm', 'winco', 'woolworths', 'wr', 'ww',
 ];
 
 /** Grades, sizes, units and tax flags, which are dropped from a name unless they change the food. */

@@ -61,7 +61,7 @@ function getDetailRows(block: RowBlock): ClassifiedRow[] {
 
 function hasPrice(block: RowBlock): boolean {
   return [block.nameRow, ...getDetailRows(block)].some(
-    (row) => row.hasAmountCell || row.unitPricing !== null,
+    (row) => row.hasAmountCell || Boolean(row.unitPricing?.measurement),
   );
 }
 

@@ -89,7 +89,8 @@ function correctMisreadWord(word: string): string | undefined {
     (candidate) => candidate.length >= word.length && distance(word, candidate) === 1,
   );
   const lookalike = neighbours.find((candidate) => new RegExp(`^${body}$`).test(candidate));
-  return lookalike ?? (word.length < MIN_MISSPELT_LENGTH ? undefined : neighbours[0]);
+  if (word.length < MIN_MISSPELT_LENGTH) return lookalike;
+  return lookalike ?? neighbours.find((candidate) => candidate.startsWith(word.charAt(0)));
 }
 
 /** Example: `chknbreast` */

@@ -21,7 +21,7 @@ const WEIGHT_PRICING_PATTERN = new RegExp(
 );
 /** Examples: `2 @ $1.99`, `2 x £0.49`, `2 AT 1 FOR 0.68`, `Quantity: 4 @ $1.89 each` */
 const COUNT_PRICING_PATTERN = new RegExp(
-  `(?:^|\\s|\\()(?:(?:qty|quantity)\\W*)?(\\d{1,2})\\s?(?:ea\\s?)?(?:[@©®x×*]|at\\b)\\s?` +
+  `(?:^|\\s|\\()(?:(?:qty|quantity)\\W*)?(\\d{1,2})\\s?(?:ea\\s?)?(?:[@©®x×*]|at\\b|\\s(?=\\S+ ea))\\s?` +
     `(?:(\\d{1,2})\\s?(?:/|for)\\s?)?${PRICE}${PER_UNIT}`,
   'i',
 );
@@ -83,14 +83,17 @@ function readPackSize(description: string): Measurement {
   };
 }
 
+/** Returns the count that starts each description. Some tills number their rows there instead. */
+export function readPackCounts(descriptions: string[]): number[] {
+  const counts = descriptions.map((text) => Number(LEADING_COUNT_PATTERN.exec(text)?.[1] ?? 1));
+  const incrementCount = counts.filter((count, index) => counts[index + 1] === count + 1).length;
+  return incrementCount > counts.length / 2 ? counts.map(() => 1) : counts;
+}
+
 /** Returns the weighed amount, or else the number of packs times the pack size in description. */
-export function calculateQuantity(
-  description: string,
-  measurement: Measurement | null,
-): Measurement {
-  const packCount = Number(LEADING_COUNT_PATTERN.exec(description)?.[1] ?? 1);
+export function calculateQuantity(description: string, measurement: Measurement): Measurement {
   const pack: Measurement =
-    measurement?.unit === 'kg' ? { quantity: 1, unit: 'kg' } : readPackSize(description);
-  const quantity = Number(((measurement?.quantity ?? packCount) * pack.quantity).toFixed(3));
+    measurement.unit === 'kg' ? { quantity: 1, unit: 'kg' } : readPackSize(description);
+  const quantity = Number((measurement.quantity * pack.quantity).toFixed(3));
   return quantity > 0 ? { quantity, unit: pack.unit } : { quantity: 1, unit: 'pcs' };
 }
