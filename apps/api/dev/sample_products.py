@@ -1,0 +1,2 @@
+def seed_sample_products() -> None:
+    """Add the products that the preview's scanner offers to db.session. The caller commits."""

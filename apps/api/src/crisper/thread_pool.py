@@ -1,0 +1,28 @@
+from collections.abc import Callable
+from concurrent.futures import Future
+from typing import ParamSpec, TypeVar
+
+import gevent
+
+Parameters = ParamSpec("Parameters")
+Result = TypeVar("Result")
+
+
+def run_in_thread_pool(
+    function: Callable[Parameters, Result], *args: Parameters.args, **kwargs: Parameters.kwargs
+) -> Result:
+    """Run a CPU-bound function on a native thread, so the worker keeps serving its sockets.
+
+    End the transaction first: otherwise a database connection is held for the whole call.
+    """
+    # The future carries an exception to the caller; gevent would also print it as unhandled.
+    future: Future[Result] = Future()
+
+    def resolve_future() -> None:
+        try:
+            future.set_result(function(*args, **kwargs))
+        except Exception as error:
+            future.set_exception(error)
+
+    gevent.get_hub().threadpool.apply(resolve_future)
+    return future.result()
