@@ -51,7 +51,11 @@ describe('searchFoods', () => {
     expect(searchNames('c', 3)).toHaveLength(3);
   });
 
-  it.each(['', '  ', '42', 'xqzzy'])('suggests nothing for "%s"', (query) => {
+  it('suggests the most common foods for a blank query', () => {
+    expect(searchNames(' ', 3)).toEqual(['Milk', 'Eggs', 'Bread']);
+  });
+
+  it.each(['?', '42', 'xqzzy'])('suggests nothing for "%s"', (query) => {
     expect(searchNames(query)).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
 import { foldText } from '../../shared/text';
 import commonFoodNames from './data/common-foods.json';
+import { findFood } from './find-food';
 import { type Food, getPlainName } from './food';
 import { FOOD_TERMS, type FoodTerm } from './food-terms';
 import { tokenizeText } from './tokenize';
@@ -82,8 +83,19 @@ function findEntries(query: string): SearchEntry[] {
   return [...exactMatches.filter(({ text }) => text === query), ...exactMatches, ...matches];
 }
 
-/** Returns up to limit foods with a word that starts with query: exact first, then the most common. */
+function listCommonFoods(limit: number): FoodSuggestion[] {
+  const foods = commonFoodNames.slice(0, limit).flatMap((name) => findFood(name) ?? []);
+  return foods.map((food) => ({ name: food.name, food }));
+}
+
+/**
+ * Returns up to limit foods with a word that starts with query: exact matches first, then the most
+ * common. A blank query returns the most common foods.
+ */
 export function searchFoods(query: string, limit: number): FoodSuggestion[] {
+  if (query.trim() === '') {
+    return listCommonFoods(limit);
+  }
   const suggestionsByFood = new Map<Food, FoodSuggestion>();
   for (const { name, food } of findEntries(splitWords(query).join(' '))) {
     if (!suggestionsByFood.has(food)) {
