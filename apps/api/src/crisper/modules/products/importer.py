@@ -1,0 +1,88 @@
+"""The import-products command."""
+
+import gzip
+import io
+import zlib
+from collections import Counter
+from collections.abc import Iterable, Iterator
+from itertools import islice
+from pathlib import Path
+
+import click
+from flask.cli import with_appcontext
+from sqlalchemy import JSON, bindparam, func, literal_column, select, tuple_
+from sqlalchemy.dialects.postgresql import Insert, insert
+from tqdm import tqdm
+
+from crisper.database import db
+from crisper.modules.products.models import Product
+from crisper.modules.products.open_food_facts import (
+    InvalidExportError,
+    ProductRow,
+    SkipReason,
+    read_products,
+)
+
+BATCH_ROW_COUNT = 5000
+READ_CHUNK_BYTES = 1024 * 1024
+GZIP_MAGIC_NUMBER = b"\x1f\x8b"
+
+
+def build_upsert_statement() -> Insert:
+    """Upsert the `rows` parameter. One JSON value is several times faster than executemany."""
+    columns = Product.__table__.columns
+    rows = func.json_populate_recordset(
+        literal_column("NULL::products"), bindparam("rows", type_=JSON)
+    ).table_valued(*columns.keys())
+    statement = insert(Product).from_select(columns.keys(), select(rows))
+    return statement.on_conflict_do_update(
+        index_elements=[Product.barcode],
+        set_=statement.excluded,
+        # Rewriting unchanged rows would double the table's size on each import.
+        where=tuple_(*columns).is_distinct_from(tuple_(*statement.excluded)),
+    )
+
+
+@click.command("import-products")
+@click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
+@with_appcontext
+def import_products(file: Path) -> None:
+    """Add or update products from the Open Food Facts CSV export, plain or gzip."""
+    imported_count = 0
+    skipped_counts: Counter[SkipReason] = Counter()
+    results = read_products(read_lines(file))
+    try:
+        while batch := list(islice(results, BATCH_ROW_COUNT)):
+            products = [result for result in batch if not isinstance(result, SkipReason)]
+            store_products(products)
+            db.session.commit()
+            imported_count += len(products)
+            skipped_counts.update(result for result in batch if isinstance(result, SkipReason))
+    except (InvalidExportError, OSError, EOFError, zlib.error) as error:
+        message = f"Stopped reading {file} after {imported_count:,} imported rows: {error}"
+        raise click.ClickException(message) from error
+    click.echo(f"Rows imported: {imported_count:,}. Skipped: {skipped_counts.total():,}.")
+    for reason, count in skipped_counts.most_common():
+        click.echo(f"  {reason}: {count:,}")
+    if imported_count == 0:
+        raise click.ClickException(f"{file} holds no usable product")
+
+
+def read_lines(path: Path) -> Iterator[str]:
+    """Yield the lines of a plain or gzip file, and show the progress through its bytes."""
+    progress_bar = tqdm(total=path.stat().st_size, unit="B", unit_scale=True, disable=None)
+    with progress_bar, path.open("rb") as file:
+        is_compressed = file.peek().startswith(GZIP_MAGIC_NUMBER)
+        stream = gzip.GzipFile(fileobj=file) if is_compressed else file
+        # With errors="replace", an invalid byte costs at most its own row.
+        with io.TextIOWrapper(stream, "utf-8-sig", errors="replace", newline="\n") as text:
+            while lines := text.readlines(READ_CHUNK_BYTES):
+                yield from lines
+                progress_bar.update(file.tell() - progress_bar.n)
+
+
+def store_products(products: Iterable[ProductRow]) -> None:
+    # ON CONFLICT cannot change a row twice in one statement, so the last duplicate wins here.
+    products_by_barcode = {product["barcode"]: product for product in products}
+    parameters = {"rows": list(products_by_barcode.values())}
+    db.session.connection().execute(build_upsert_statement(), parameters)

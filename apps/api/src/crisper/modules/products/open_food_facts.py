@@ -1,0 +1,123 @@
+"""Reader of the Open Food Facts CSV export: tab-separated, with no quoting or escaping."""
+
+import re
+import textwrap
+import tomllib
+from collections.abc import Iterator
+from enum import StrEnum
+from importlib.resources import files
+from typing import TypedDict
+
+from crisper.importing import clean_text, is_web_url
+from crisper.modules.categories.models import SeedKey
+from crisper.modules.items.models import MAX_BRAND_LENGTH, MAX_NAME_LENGTH
+from crisper.modules.products.barcodes import get_in_store_prefix, normalize_barcode
+
+HEADER_EXCERPT_LENGTH = 60
+
+# Each tuple is in order of preference. Layouts differ, so only REQUIRED_COLUMNS must be present.
+NAME_COLUMNS = ("product_name", "abbreviated_product_name", "generic_name")
+BRAND_COLUMNS = ("brands", "brands_en", "brands_tags")
+IMAGE_COLUMNS = ("image_url", "image_small_url")
+COLUMNS = ("code", "categories_tags", *NAME_COLUMNS, *BRAND_COLUMNS, *IMAGE_COLUMNS)
+REQUIRED_COLUMNS = ("code", "product_name")
+
+# Matches "0034000470693": 4 to 40 digits after any leading zeros.
+BARCODE_PATTERN = re.compile(r"0*[1-9][0-9]{3,39}")
+# The "xx:" of "xx:acme".
+LANGUAGE_PREFIX_PATTERN = re.compile(r"^[a-z]{2}:")
+
+CATEGORY_TAGS_FILE = files("crisper.modules.products") / "data" / "category-tags.toml"
+CATEGORY_RULES = [
+    (SeedKey(rule["seed_key"]), {f"en:{tag}" for tag in rule["tags"]})
+    for rule in tomllib.loads(CATEGORY_TAGS_FILE.read_text("utf-8"))["rules"]
+]
+
+
+class InvalidExportError(ValueError):
+    """The file as a whole is not an Open Food Facts export."""
+
+
+class SkipReason(StrEnum):
+    COLUMN_COUNT = "column count differs from the header"
+    INVALID_BARCODE = "code is not 4 to 40 digits"
+    IN_STORE_BARCODE = "code is an in-store code"
+    MISSING_NAME = "product has no name"
+    INVALID_ENCODING = "name or brand is not valid UTF-8"
+
+
+class ProductRow(TypedDict):
+    barcode: str
+    name: str
+    brand: str | None
+    image_url: str | None
+    seed_key: SeedKey | None
+
+
+def read_products(lines: Iterator[str]) -> Iterator[ProductRow | SkipReason]:
+    """Yield a product, or the reason to skip it, for each non-blank line after the header."""
+    rows = (line.split("\t") for line in lines if not line.isspace())
+    header = [column.strip().lower() for column in next(rows, [])]
+    _validate_header(header)
+    column_indexes = {column: header.index(column) for column in COLUMNS if column in header}
+    for row in rows:
+        if len(row) == len(header):
+            yield _parse_row(
+                {column: row[index].strip() for column, index in column_indexes.items()}
+            )
+        else:
+            yield SkipReason.COLUMN_COUNT
+
+
+def _validate_header(header: list[str]) -> None:
+    missing_columns = [column for column in REQUIRED_COLUMNS if column not in header]
+    if missing_columns:
+        first_line = "\t".join(header)[:HEADER_EXCERPT_LENGTH]
+        raise InvalidExportError(
+            f"the first line has no {' or '.join(missing_columns)} column; expected the "
+            f"tab-separated UTF-8 header of the Open Food Facts export, found {first_line!r}"
+        )
+
+
+def _parse_row(fields: dict[str, str]) -> ProductRow | SkipReason:
+    code = fields["code"]
+    if not BARCODE_PATTERN.fullmatch(code):
+        return SkipReason.INVALID_BARCODE
+    if get_in_store_prefix(code):
+        return SkipReason.IN_STORE_BARCODE
+    name = _get_first_text(fields, NAME_COLUMNS)
+    if not name:
+        return SkipReason.MISSING_NAME
+    brands = _get_first_text(fields, BRAND_COLUMNS).lstrip(", ")
+    brand = LANGUAGE_PREFIX_PATTERN.sub("", brands.partition(",")[0]).strip()
+    if "\N{REPLACEMENT CHARACTER}" in name + brand:
+        return SkipReason.INVALID_ENCODING
+    return ProductRow(
+        barcode=normalize_barcode(code),
+        name=_truncate_at_word(name, MAX_NAME_LENGTH),
+        brand=_truncate_at_word(brand, MAX_BRAND_LENGTH) or None,
+        image_url=_find_image_url(fields),
+        seed_key=_find_seed_key(fields.get("categories_tags", "").split(",")),
+    )
+
+
+def _get_first_text(fields: dict[str, str], columns: tuple[str, ...]) -> str:
+    texts = (clean_text(fields[column]) for column in columns if fields.get(column))
+    return next(filter(None, texts), "")
+
+
+def _truncate_at_word(text: str, max_length: int) -> str:
+    if len(text) <= max_length:
+        return text
+    first_line = textwrap.wrap(text[: max_length + 1], max_length, break_on_hyphens=False)[0]
+    return first_line.rstrip(" ,;:&-") or first_line
+
+
+def _find_image_url(fields: dict[str, str]) -> str | None:
+    urls = (fields.get(column, "") for column in IMAGE_COLUMNS)
+    # The export writes "invalid" in place of the directory of a product whose code it rejects.
+    return next((url for url in urls if is_web_url(url) and "/invalid/" not in url), None)
+
+
+def _find_seed_key(tags: list[str]) -> SeedKey | None:
+    return next((key for key, rule_tags in CATEGORY_RULES if not rule_tags.isdisjoint(tags)), None)

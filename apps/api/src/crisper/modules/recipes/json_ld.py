@@ -1,0 +1,156 @@
+"""Reader of schema.org Recipe documents in JSON-LD."""
+
+import re
+from collections.abc import Iterable, Iterator
+from dataclasses import dataclass
+from datetime import timedelta
+
+import isodate
+from pydantic import JsonValue
+
+from crisper.importing import clean_text, decode_entities, is_web_url
+from crisper.modules.recipes.models import MAX_TITLE_LENGTH
+
+JsonObject = dict[str, JsonValue]
+
+MAX_DURATION = timedelta(days=90)
+
+# Matches "Recipe", "schema:Recipe" or "https://schema.org/Recipe".
+RECIPE_TYPE_PATTERN = re.compile(r"(?:schema:|https?://schema\.org/)?Recipe", re.IGNORECASE)
+# Matches "<a href='/salt'>" or "</a>", but not the "<" of "< 1 tsp".
+HTML_TAG_PATTERN = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
+# A newline, "<br />" or "</li>".
+LINE_BREAK_PATTERN = re.compile(r"\n|<br\s*/?>|</li>|</p>", re.IGNORECASE)
+
+
+class InvalidRecipeError(ValueError):
+    """A recipe cannot be imported; the message is the reason."""
+
+
+@dataclass(frozen=True)
+class ImportedRecipe:
+    title: str
+    source_url: str
+    image: str | None
+    ingredients: list[str]
+    total_minutes: int | None
+
+
+def find_recipe_nodes(value: JsonValue) -> Iterator[JsonObject]:
+    """Yield the outermost Recipe nodes at any depth of value."""
+    if isinstance(value, dict) and any(map(RECIPE_TYPE_PATTERN.fullmatch, _list_types(value))):
+        yield value
+        return
+    for child in _list_children(value):
+        yield from find_recipe_nodes(child)
+
+
+def parse_recipe(node: JsonObject, document: JsonValue) -> ImportedRecipe:
+    """Return the recipe in node, resolving references to the other nodes of document."""
+    title = next(filter(None, map(_strip_markup, _list_strings(node.get("name")))), None)
+    if title is None:
+        raise InvalidRecipeError("the recipe has no name")
+    ingredients = _parse_ingredients(node.get("recipeIngredient") or node.get("ingredients"))
+    if not ingredients:
+        raise InvalidRecipeError(f"{title!r} has no recipeIngredient")
+    source_url = _find_source_url(node, document)
+    if source_url is None:
+        raise InvalidRecipeError(f"{title!r} has no http(s) url, mainEntityOfPage or @id")
+    return ImportedRecipe(
+        title=title[:MAX_TITLE_LENGTH],
+        source_url=source_url,
+        image=_find_image_url(node, document, source_url),
+        ingredients=ingredients,
+        total_minutes=_calculate_total_minutes(node),
+    )
+
+
+def _parse_ingredients(value: JsonValue) -> list[str]:
+    lines = _list_strings(value, keys=("@value", "name"))
+    # Some sites put the whole list in one string. In a real list, a line break is only wrapping.
+    if len(lines) == 1:
+        lines = LINE_BREAK_PATTERN.split(lines[0])
+    return list(filter(None, map(_strip_markup, lines)))
+
+
+def _find_source_url(node: JsonObject, document: JsonValue) -> str | None:
+    if url := _find_web_url([node.get("url")]):
+        return url
+    pages = [other for other in _walk_nodes(document) if "WebPage" in _list_types(other)]
+    node_id = _find_web_url([node.get("mainEntityOfPage"), node.get("@id"), *pages])
+    # The fragment of an @id ("#recipe") names a node of the document, not a part of the page.
+    return node_id.partition("#")[0] if node_id else None
+
+
+def _find_image_url(node: JsonObject, document: JsonValue, source_url: str) -> str | None:
+    images = [_resolve_reference(image, document) for image in _to_list(node.get("image"))]
+    url = _find_web_url([*images, node.get("thumbnailUrl")])
+    # An unresolved reference such as "<source_url>#primaryimage" is not the address of an image.
+    if url is None or url.startswith(f"{source_url}#"):
+        return None
+    return url.partition("#")[0]
+
+
+def _resolve_reference(value: JsonValue, document: JsonValue) -> JsonValue:
+    """Return the fullest node of document that shares the @id of value, or else value."""
+    if not isinstance(value, dict) or "@id" not in value:
+        return value
+    nodes = (node for node in _walk_nodes(document) if node.get("@id") == value["@id"])
+    return max(nodes, key=len, default=value)
+
+
+def _find_web_url(values: list[JsonValue]) -> str | None:
+    urls = (url.strip() for url in _list_strings(values, keys=("contentUrl", "url", "@id")))
+    return next(filter(is_web_url, urls), None)
+
+
+def _calculate_total_minutes(node: JsonObject) -> int | None:
+    total, prep, cook = (
+        _parse_duration(node.get(key)) for key in ("totalTime", "prepTime", "cookTime")
+    )
+    return round((total or prep + cook) / timedelta(minutes=1)) or None
+
+
+def _parse_duration(value: JsonValue) -> timedelta:
+    """Return the ISO 8601 duration in value. A time is optional, so an invalid one is zero."""
+    try:
+        duration = isodate.parse_duration("".join(_list_strings(value)).strip())
+    except (ValueError, OverflowError):
+        return timedelta()
+    if isinstance(duration, timedelta) and timedelta() < duration <= MAX_DURATION:
+        return duration
+    return timedelta()
+
+
+def _strip_markup(text: str) -> str:
+    return clean_text(HTML_TAG_PATTERN.sub("", decode_entities(text)))
+
+
+def _list_strings(value: JsonValue, keys: tuple[str, ...] = ("@value",)) -> list[str]:
+    """Return the strings of a property that is a string, an object with keys, or a list of them."""
+    if isinstance(value, dict):
+        value = [value.get(key) for key in keys]
+    if isinstance(value, list):
+        return [text for element in value for text in _list_strings(element, keys)]
+    return [value] if isinstance(value, str) else []
+
+
+def _list_types(node: JsonObject) -> list[str]:
+    return _list_strings(node.get("@type"))
+
+
+def _to_list(value: JsonValue) -> list[JsonValue]:
+    return value if isinstance(value, list) else [value]
+
+
+def _list_children(value: JsonValue) -> Iterable[JsonValue]:
+    if isinstance(value, dict):
+        return value.values()
+    return value if isinstance(value, list) else []
+
+
+def _walk_nodes(value: JsonValue) -> Iterator[JsonObject]:
+    if isinstance(value, dict):
+        yield value
+    for child in _list_children(value):
+        yield from _walk_nodes(child)
