@@ -1,3 +1,5 @@
+from contextlib import ExitStack, closing
+
 import flask_migrate
 import pytest
 from sqlalchemy import exists, select
@@ -8,7 +10,9 @@ from crisper.modules.sessions.service import start_session
 from crisper.settings import Settings
 from dev.databases import create_temporary_database
 from dev.fake_mailer import FakeMailer
-from tests.factories import HouseholdFactory, Session, UserFactory, get_current_time
+from tests.factories import HouseholdFactory, ItemFactory, Session, UserFactory, get_current_time
+from tests.helpers import extract_link_token
+from tests.live_server import run_live_server
 
 
 @pytest.fixture(scope="session")
@@ -18,6 +22,7 @@ def settings():
             database_url=database_url,
             secret_key="test-secret-key-of-32-characters",
             public_url="https://crisper.example.com",
+            mail_server=None,  # Overrides a real server in the developer's environment.
         )
 
 
@@ -82,6 +87,20 @@ def anonymous_client(app):
 
 
 @pytest.fixture
+def create_configured_client(app, settings):
+    """Return a function that makes an anonymous client of a new app with changed settings."""
+    with ExitStack() as stack:
+
+        def create_client_with(**changes):
+            configured_app = create_app(Settings(**settings.model_dump() | changes))
+            with configured_app.app_context():
+                stack.callback(db.engine.dispose)
+            return configured_app.test_client()
+
+        yield create_client_with
+
+
+@pytest.fixture
 def owner(app):
     return UserFactory(display_name="Alex")
 
@@ -110,3 +129,33 @@ def member_client(create_client, member):
 def invitee_client(create_client):
     """A signed-in user who has no household."""
     return create_client(UserFactory())
+
+
+@pytest.fixture
+def item(household):
+    return ItemFactory(household_id=household.id, name="Eggs", quantity=6)
+
+
+@pytest.fixture
+def request_link_token(anonymous_client, mailer):
+    """Return a function that requests an email link and returns the token in its mail."""
+
+    def request_token_for(email, **fields):
+        anonymous_client.post("/auth/email-link", json={"email": email, **fields})
+        return extract_link_token(mailer.messages[0].text)
+
+    return request_token_for
+
+
+@pytest.fixture(scope="session")
+def live_server(settings, migrated_app):
+    """The production entry point with two gunicorn workers, on the same database as `app`."""
+    with run_live_server(settings) as server:
+        yield server
+
+
+@pytest.fixture
+def open_socket(app, live_server):
+    """Return a function that opens a socket with a token and awaits connection.ready."""
+    with ExitStack() as stack:
+        yield lambda token: stack.enter_context(closing(live_server.open_ready_socket(token)))

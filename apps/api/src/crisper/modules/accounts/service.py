@@ -13,7 +13,6 @@ from crisper.modules.auth.models import EmailLink
 from crisper.modules.households.membership import withdraw_member
 from crisper.modules.sessions.caller import Caller, UnauthenticatedError
 from crisper.modules.sessions.service import end_other_sessions, get_session
-from crisper.modules.sync.service import begin_write
 
 PASSWORD_RESET_WINDOW = timedelta(minutes=15)
 
@@ -58,7 +57,7 @@ def change_password(caller: Caller, update: PasswordUpdate, now: datetime) -> No
 def delete_account(caller: Caller) -> None:
     """Delete the user; foreign keys delete or anonymize every row that references them."""
     if caller.member is not None:
-        withdraw_member(begin_write(caller.member))
+        withdraw_member(caller.member.household_id, caller.user_id)
     user = get_user(caller.user_id, for_update=True)
     db.session.execute(delete(EmailLink).where(EmailLink.email == user.email))
     db.session.delete(user)

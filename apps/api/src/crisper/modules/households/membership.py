@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 
 from crisper.changes import Change, ChangeType, publish_change
 from crisper.database import db
@@ -60,17 +60,25 @@ def leave_household(write: HouseholdWrite) -> None:
     household = db.session.get_one(Household, write.household_id)
     if write.is_owner and len(household.members) > 1:
         raise OwnershipTransferRequiredError
-    withdraw_member(write)
+    withdraw_member(write.household_id, write.user_id)
 
 
-def withdraw_member(write: HouseholdWrite) -> None:
-    """Remove the writer. The longest-standing member succeeds an owner; the last one deletes it."""
-    household = db.session.get_one(Household, write.household_id)
-    other_members = [user for user in household.members if user.id != write.user_id]
-    get_household_user(write.household_id, write.user_id).household_id = None
+def withdraw_member(household_id: UUID, user_id: UUID) -> None:
+    """Remove user_id, if they are still a member.
+
+    The longest-standing member succeeds an owner. A household with no member left is deleted.
+    """
+    household = db.session.get(Household, household_id, with_for_update={"key_share": True})
+    if household is None:
+        return
+    other_members = [user for user in household.members if user.id != user_id]
+    publish_change(Change(type=ChangeType.HOUSEHOLD, household_id=household_id))
     if not other_members:
         db.session.delete(household)
-    elif write.is_owner:
+        return
+    if household.owner_id == user_id:
         household.owner_id = other_members[0].id
-    db.session.flush()
-    write.publish_change(ChangeType.HOUSEHOLD)
+    # Deleting the account clears added_by on its rows, so cached lists must not match.
+    household.revision += 1
+    membership = update(User).filter_by(id=user_id, household_id=household_id)
+    db.session.execute(membership.values(household_id=None))
