@@ -10,6 +10,10 @@ from psycopg import sql
 from sqlalchemy import make_url
 
 DEFAULT_DATABASE_URL = "postgresql:///crisper_development"
+TERMINATE_OWN_CONNECTIONS = """
+    SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = %s AND usename = current_user
+"""
 
 
 class DatabaseSetupError(Exception):
@@ -59,4 +63,6 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
         yield database_url
     finally:
         with connect_to_server(database_url) as connection:
-            connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
+            # DROP DATABASE (FORCE) needs a superuser whenever autovacuum is running in it.
+            connection.execute(TERMINATE_OWN_CONNECTIONS, [name])
+            connection.execute(sql.SQL("DROP DATABASE {}").format(sql.Identifier(name)))

@@ -15,6 +15,7 @@ from crisper.modules.categories.seeds import build_seed_categories
 from crisper.modules.households.models import Household
 from crisper.modules.households.service import generate_invite_code
 from crisper.modules.items.models import AddedVia, Item, ItemStatus, StorageLocation, Unit
+from crisper.modules.media.models import Media
 from crisper.modules.shopping.models import ShoppingEntry
 
 PASSWORD = "correct horse battery"
@@ -123,3 +124,11 @@ class ShoppingEntryFactory(SyncedRowFactory):
         model = ShoppingEntry
 
     bought = False
+
+
+class MediaFactory(ModelFactory):
+    class Meta:
+        model = Media
+
+    jpeg_data = b"image"
+    created_at = factory.LazyFunction(get_current_time)

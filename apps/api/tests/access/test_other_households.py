@@ -6,6 +6,7 @@ from tests.access.url_map import ROUTES
 from tests.factories import (
     HouseholdFactory,
     ItemFactory,
+    MediaFactory,
     ShoppingEntryFactory,
     UserFactory,
     get_category_id,
@@ -30,6 +31,7 @@ def create_rows(household, name):
         "code": BARCODE,
         "entry_id": ShoppingEntryFactory(**values).id,
         "item_id": ItemFactory(**values, quantity=2, barcode=BARCODE).id,
+        "media_id": MediaFactory(household_id=household.id).id,
         "member_id": UserFactory(household_id=household.id, display_name=name).id,
         "part_id": ItemFactory(**values, status="discarded").id,
     }

@@ -43,6 +43,7 @@ h1 {
   color: var(--on-surface);
   font-size: 1.75rem;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 a {

@@ -17,8 +17,8 @@ MIN_QUANTITY = Decimal("0.001")
 NEXT_CURSOR_HEADER = "Next-Cursor"
 # Matches "https://example.com/milk.jpg".
 IMAGE_URL_PATTERN = r"^https?://[^\s\x00]+$"
-# Matches "https://example.com/media/1" and "/media/1".
-MEDIA_URL_PATTERN = r"^(https?://|/media/)[^\s\x00]+$"
+# Matches "/media/<uuid>". The app loads it with its bearer token, so no other host is allowed.
+MEDIA_URL_PATTERN = "^/media/[0-9a-f-]{36}$"
 # Matches closed_at in Unix microseconds, "_" and the item's id: "1799441730000000_0f8f...950e".
 CURSOR_PATTERN = "^[0-9]{1,17}_[0-9a-f]{32}$"
 
@@ -27,7 +27,7 @@ Brand = Annotated[str, constrain_text(models.MAX_BRAND_LENGTH, min_length=0), Bl
 Note = Annotated[str, constrain_text(models.MAX_NOTE_LENGTH, min_length=0), BlankAsNull]
 Barcode = Annotated[str, Field(pattern=models.BARCODE_PATTERN)]
 ImageUrl = Annotated[str, Field(max_length=models.MAX_URL_LENGTH, pattern=IMAGE_URL_PATTERN)]
-MediaUrl = Annotated[str, Field(max_length=models.MAX_URL_LENGTH, pattern=MEDIA_URL_PATTERN)]
+MediaUrl = Annotated[str, Field(pattern=MEDIA_URL_PATTERN)]
 # Amounts are rounded, not refused: a client's floating-point 0.30000000000000004 means 0.3.
 Quantity = Annotated[
     Decimal,

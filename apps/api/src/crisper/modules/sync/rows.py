@@ -2,9 +2,10 @@
 
 from collections.abc import Mapping, Sequence
 from datetime import datetime
+from functools import cache
 from typing import TypeVar
 
-from sqlalchemy import select
+from sqlalchemy import Executable, select
 from sqlalchemy.dialects.postgresql import insert
 
 from crisper.database import db
@@ -26,14 +27,19 @@ def build_creation_values(write: HouseholdWrite, updated_at: datetime | None) ->
     }
 
 
+@cache
+def build_insert_statement(model: type[SyncedRow]) -> Executable:
+    statement = insert(model).on_conflict_do_nothing().returning(model)
+    # Without render_nulls, rows with different null fields are sent as separate statements.
+    return statement.execution_options(render_nulls=True)
+
+
 def insert_missing_rows(
     write: HouseholdWrite, model: type[Row], row_values: Sequence[Mapping[str, object]]
 ) -> list[Row]:
     """Return a row for each of row_values: the stored one if its id exists, else a new one."""
     row_ids = [values["id"] for values in row_values]
-    statement = insert(model).on_conflict_do_nothing().returning(model)
-    # Without render_nulls, rows with different null fields are sent as separate statements.
-    inserted_rows = db.session.scalars(statement.execution_options(render_nulls=True), row_values)
+    inserted_rows = db.session.scalars(build_insert_statement(model), row_values)
     rows_by_id: dict[object, Row] = {row.id: row for row in inserted_rows}
     if len(rows_by_id) < len(row_ids):
         query = select(model).where(model.household_id == write.household_id, model.id.in_(row_ids))
