@@ -20,7 +20,7 @@ const developmentZone = { target: MOBILE, from: ['./dev', './e2e', `${MOBILE}/te
 
 const MISSING_IN_HERMES = [
   { property: 'toSorted' },
-  { property: 'toArray' },
+  { property: 'toArray', allowObjects: ['Children'] },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
@@ -45,6 +45,9 @@ export default defineConfig(
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // A Playwright fixture without dependencies must still destructure its first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
       'import/order': [
         'error',

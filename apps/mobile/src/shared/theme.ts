@@ -114,6 +114,7 @@ export const sizes = {
   tileLarge: 96,
   mascotSmall: 60,
   mascotLarge: 136,
+  maxDialogWidth: 420,
   maxContentWidth: 640,
 } as const;
 
