@@ -1,0 +1,1 @@
+export { ExpiringSoonScreen as default } from '../../../src/features/inventory/expiring-soon-screen';

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import type { Category } from '../../services/api/types';
+import { FoodIllustration } from '../foods/food-illustration';
+
+export function CategoryIllustration({
+  category,
+  size,
+}: {
+  category: Category;
+  size: number;
+}): ReactNode {
+  // A seeded category keeps its own picture. Any other is drawn as the food that it is named after.
+  const foodName = category.seed_key === null ? category.name : '';
+  return <FoodIllustration name={foodName} seedKey={category.seed_key} size={size} />;
+}

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { navigateBack, StackHeader } from '../../../components/headers';
+import { IconButton } from '../../../components/icon-button';
+import { Screen } from '../../../components/screen';
+import { showToast } from '../../../services/toast-store';
+import { useToday } from '../../../shared/use-today';
+import { getCategoryById } from '../../household/categories';
+import { useMembership } from '../../household/membership-context';
+import { CloseButtons } from '../close-buttons';
+import { CLOSED_STATUS_LABELS, type ClosedStatus } from '../close-items';
+import { updateItemPortion } from '../item-writes';
+import { MissingItemScreen } from '../missing-item-screen';
+import { getDaysLeft, getUrgency, isExpiringSoon } from '../urgency';
+import { useOpenItem } from '../use-open-item';
+import { ConsumeSheet } from './consume-sheet';
+import { FreezerTip } from './freezer-tip';
+import { ItemFacts } from './item-facts';
+import { ItemShortcuts } from './item-shortcuts';
+import { ItemSummary } from './item-summary';
+import { ItemTimeline } from './item-timeline';
+import { describePortion } from './portion-field';
+import { StorageChangeSheet } from './storage-change-sheet';
+import type { StorageChange } from './storage-changes';
+
+export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
+  const membership = useMembership();
+  const today = useToday();
+  const { item, retainItem } = useOpenItem(itemId);
+  const [openSheet, setOpenSheet] = useState<StorageChange | 'consume' | null>(null);
+  if (!item) return <MissingItemScreen />;
+
+  const category = getCategoryById(membership.categories, item.category_id);
+  const daysLeft = getDaysLeft(item, today);
+  const urgency = getUrgency(daysLeft, category.reminder_days);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const consumePortion = (quantity: number, status: ClosedStatus): void => {
+    const undo = updateItemPortion(membership, item, quantity, { status });
+    showToast(
+      `${describePortion(item, quantity)} ${CLOSED_STATUS_LABELS[status].toLowerCase()}`,
+      undo,
+    );
+    if (quantity < item.quantity) return;
+    retainItem();
+    navigateBack();
+  };
+
+  return (
+    <Screen
+      header={
+        <StackHeader
+          action={
+            <IconButton
+              icon={Pencil}
+              label="Edit"
+              onPress={() => router.navigate(`/items/${itemId}/edit`)}
+            />
+          }
+        />
+      }
+      footer={<CloseButtons onPress={(status) => consumePortion(item.quantity, status)} />}
+    >
+      <ItemSummary item={item} category={category} daysLeft={daysLeft} urgency={urgency} />
+      <ItemTimeline item={item} urgency={urgency} today={today} />
+      <ItemFacts item={item} onUseSome={() => setOpenSheet('consume')} />
+      <ItemShortcuts item={item} today={today} onStorageChange={setOpenSheet} />
+      {isExpiringSoon(item, membership.categories, today) && (
+        <FreezerTip item={item} today={today} />
+      )}
+      {openSheet === 'consume' && (
+        <ConsumeSheet item={item} onConsume={consumePortion} onClose={closeSheet} />
+      )}
+      {openSheet !== null && openSheet !== 'consume' && (
+        <StorageChangeSheet item={item} change={openSheet} onClose={closeSheet} />
+      )}
+    </Screen>
+  );
+}

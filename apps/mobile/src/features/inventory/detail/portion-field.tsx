@@ -1,0 +1,68 @@
+import { useState, type ReactNode } from 'react';
+import { Chip, ChipRow } from '../../../components/chip';
+import type { Item } from '../../../services/api/types';
+import { formatDecimalInput } from '../../../shared/format';
+import { createQuantitySchema } from '../form/item-form-schema';
+import { QuantityField } from '../form/quantity-field';
+import { formatQuantity, roundQuantity } from '../quantity';
+
+export function getHalfQuantity(item: Item): number {
+  return roundQuantity(item.quantity / 2);
+}
+
+export function hasSeveralPieces(item: Item): boolean {
+  return item.unit === 'pcs' && item.quantity > 1;
+}
+
+/** Returns "Milk" for the whole item and "0.5 L of Milk" for a part. */
+export function describePortion(item: Item, quantity: number): string {
+  return quantity >= item.quantity
+    ? item.name
+    : `${formatQuantity(quantity, item.unit)} of ${item.name}`;
+}
+
+interface PortionFieldProps {
+  item: Item;
+  initialQuantity: number;
+  /** Receives undefined while the text is not a valid quantity. */
+  onChange: (quantity: number | undefined) => void;
+}
+
+export function PortionField({ item, initialQuantity, onChange }: PortionFieldProps): ReactNode {
+  const [text, setText] = useState(formatDecimalInput(initialQuantity));
+  const schema = createQuantitySchema(item.quantity);
+  const result = schema.safeParse(text);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    onChange(schema.safeParse(nextText).data);
+  }
+
+  function renderChip(label: string, quantity: number): ReactNode {
+    return (
+      <Chip
+        label={label}
+        isSelected={result.data === quantity}
+        onPress={() => changeText(formatDecimalInput(quantity))}
+      />
+    );
+  }
+
+  return (
+    <>
+      <QuantityField
+        label={`How much of the ${formatQuantity(item.quantity, item.unit)}?`}
+        unit={item.unit}
+        maxQuantity={item.quantity}
+        value={text}
+        onChangeText={changeText}
+        error={result.error?.issues[0]?.message}
+      />
+      <ChipRow>
+        {hasSeveralPieces(item) && renderChip('One', 1)}
+        {renderChip('Half', getHalfQuantity(item))}
+        {renderChip('All', item.quantity)}
+      </ChipRow>
+    </>
+  );
+}

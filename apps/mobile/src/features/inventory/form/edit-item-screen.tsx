@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { ConfirmDialog } from '../../../components/confirm-dialog';
+import { StackHeader } from '../../../components/headers';
+import { IconButton } from '../../../components/icon-button';
+import type { Item } from '../../../services/api/types';
+import { pickChangedFields } from '../../../services/sync/write';
+import { showToast } from '../../../services/toast-store';
+import { useMembership } from '../../household/membership-context';
+import { deleteItem, updateItems, type ItemDraft } from '../item-writes';
+import { MissingItemScreen } from '../missing-item-screen';
+import { useOpenItem } from '../use-open-item';
+import { ItemFormScreen } from './item-form-screen';
+
+function EditItemForm({ item, onDelete }: { item: Item; onDelete: () => void }): ReactNode {
+  const membership = useMembership();
+  // Edits are measured from the values that the form opened with, so that saving does not revert
+  // a field that another member has changed since.
+  const [initialItem] = useState(item);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  function saveItem(draft: ItemDraft): void {
+    const edits = pickChangedFields(initialItem, draft);
+    if (Object.keys(edits).length > 0) {
+      showToast(`${draft.name} updated`, updateItems(membership, [item], edits));
+    }
+    router.dismissAll();
+  }
+
+  return (
+    <ItemFormScreen
+      header={
+        <StackHeader
+          title="Edit item"
+          exit="close"
+          action={
+            <IconButton icon={Trash} label="Delete" onPress={() => setIsConfirmingDelete(true)} />
+          }
+        />
+      }
+      prefill={initialItem}
+      canLeaveUnsaved={isConfirmingDelete}
+      onSave={saveItem}
+    >
+      {isConfirmingDelete && (
+        <ConfirmDialog
+          title={`Delete ${item.name}?`}
+          message="It will be removed for everyone, and won't count as used or thrown away."
+          confirmLabel="Delete item"
+          isDestructive
+          onConfirm={onDelete}
+          onCancel={() => setIsConfirmingDelete(false)}
+        />
+      )}
+    </ItemFormScreen>
+  );
+}
+
+export function EditItemScreen({ itemId }: { itemId: string }): ReactNode {
+  const membership = useMembership();
+  const { item, retainItem } = useOpenItem(itemId);
+  if (!item) return <MissingItemScreen />;
+
+  return (
+    <EditItemForm
+      item={item}
+      onDelete={() => {
+        retainItem();
+        deleteItem(membership, item);
+        showToast(`${item.name} deleted`);
+        router.dismissAll();
+      }}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { Category, Item, SeedKey, StorageLocation } from '../../services/api/types';
+import { addDaysToIsoDate, type IsoDate } from '../../shared/dates';
+import { foldText } from '../../shared/text';
+import { findFood } from '../foods/find-food';
+import type { Food } from '../foods/food';
+import { inferSeedKey } from '../foods/infer-category';
+import { getCategoryById, getCategoryBySeedKey } from '../household/categories';
+import { getFoldedTexts } from './item-search';
+import { getShelfDays } from './shelf-life';
+
+const LOCATIONS_BY_SEED_KEY: Partial<Record<SeedKey, StorageLocation>> = {
+  frozen: 'freezer',
+  canned: 'pantry',
+  dry_goods: 'pantry',
+  bakery: 'pantry',
+};
+
+export type ItemDetails = Pick<Item, 'category_id' | 'location' | 'expiry_date'>;
+
+/** What the user has set. A suggestion keeps these values and follows from them. */
+interface KnownDetails {
+  name: string;
+  category_id?: string | null;
+  location?: StorageLocation | null;
+  opened?: boolean;
+}
+
+export interface SuggestionContext {
+  categories: readonly Category[];
+  earlierItems: readonly Item[];
+  today: IsoDate;
+}
+
+/** The dictionary's figures are for the fresh food, so they do not fit its tinned form. */
+function findFoodInCategory(name: string, category: Category): Food | undefined {
+  const food = findFood(name);
+  return category.seed_key === 'canned' && food?.seedKey !== 'canned' ? undefined : food;
+}
+
+function suggestLocation(
+  food: Food | undefined,
+  category: Category,
+  earlierItem: Item | undefined,
+): StorageLocation {
+  if (category.seed_key === 'frozen') return 'freezer';
+  // An item that was frozen or opened says nothing about where a new pack goes.
+  const wasMoved = earlierItem?.location === 'freezer' || earlierItem?.opened;
+  if (earlierItem && !wasMoved) return earlierItem.location;
+  return food?.location ?? LOCATIONS_BY_SEED_KEY[category.seed_key ?? 'other'] ?? 'fridge';
+}
+
+/** Suggests from the household's earlier item of that name, then the dictionary, then the category. */
+export function suggestItemDetails(
+  known: KnownDetails,
+  { categories, earlierItems, today }: SuggestionContext,
+): ItemDetails {
+  const foldedName = foldText(known.name.trim());
+  const earlierItem = earlierItems.find((item) => getFoldedTexts(item).name === foldedName);
+  const categoryId = known.category_id ?? earlierItem?.category_id;
+  const category = categoryId
+    ? getCategoryById(categories, categoryId)
+    : getCategoryBySeedKey(categories, inferSeedKey(known.name));
+  const food = findFoodInCategory(known.name, category);
+  const location = known.location ?? suggestLocation(food, category, earlierItem);
+  const shelfDays = getShelfDays({ food, category, location, isOpened: known.opened ?? false });
+
+  return {
+    category_id: category.id,
+    location,
+    expiry_date: foldedName === '' ? null : addDaysToIsoDate(today, shelfDays),
+  };
+}

@@ -1,0 +1,47 @@
+import { spawnSync } from 'node:child_process';
+import concurrently from 'concurrently';
+import { lanNetworkSync } from 'lan-network';
+
+const API_PORT = 8000;
+const METRO_PORT = 8081;
+const PREVIEW_PORT = 8082;
+
+function areServerPackagesInstalled(): boolean {
+  const pythonArguments = ['python', '-c', 'import apiflask, crisper'];
+  return spawnSync('poetry', ['-C', 'apps/api', 'run', ...pythonArguments]).status === 0;
+}
+
+if (!areServerPackagesInstalled()) {
+  console.error("The server's packages are missing. Run: poetry -C apps/api install");
+  process.exit(1);
+}
+
+const phoneApiUrl =
+  process.env.EXPO_PUBLIC_API_URL ?? `http://${lanNetworkSync().address}:${API_PORT}`;
+
+const { result } = concurrently(
+  [
+    {
+      name: 'api',
+      command: `poetry -C apps/api run python -m dev --port ${API_PORT}`,
+      env: { PUBLIC_URL: phoneApiUrl, PYTHONUNBUFFERED: '1' },
+    },
+    {
+      name: 'preview',
+      command: `npm start --workspace dev/preview -- --port ${PREVIEW_PORT}`,
+      env: { EXPO_PUBLIC_API_URL: `http://localhost:${API_PORT}`, EXPO_OFFLINE: '1' },
+    },
+    {
+      name: 'phone',
+      command: `npm start --workspace apps/mobile -- --port ${METRO_PORT}`,
+      env: { EXPO_PUBLIC_API_URL: phoneApiUrl, EXPO_OFFLINE: '1' },
+      // Expo prints its QR code and reads its keyboard shortcuts only when it owns the terminal.
+      raw: true,
+    },
+  ],
+  { killOthersOn: ['success', 'failure'], prefixColors: 'auto' },
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});
