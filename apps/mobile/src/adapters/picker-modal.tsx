@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
-import { Button } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../components/button';
+import { ButtonRow } from '../components/button-row';
 import { createThemedStyles, radius, sizes, spacing } from '../shared/theme';
 
 interface PickerModalProps {
@@ -17,16 +18,19 @@ export function PickerModal({ children, onConfirm, onDismiss }: PickerModalProps
   return (
     <Modal transparent animationType="fade" onRequestClose={onDismiss}>
       <View style={styles.backdrop}>
-        <Pressable accessible={false} tabIndex={-1} style={styles.fill} onPress={onDismiss} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.dismissArea}
+          onPress={onDismiss}
+        />
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.lg }]}>
           <View style={styles.picker}>{children}</View>
           <View style={styles.actions}>
-            <Button mode="contained-tonal" style={styles.fill} onPress={onDismiss}>
-              Cancel
-            </Button>
-            <Button mode="contained" style={styles.fill} onPress={onConfirm}>
-              Done
-            </Button>
+            <ButtonRow>
+              <Button label="Cancel" variant="tonal" onPress={onDismiss} />
+              <Button label="Done" onPress={onConfirm} />
+            </ButtonRow>
           </View>
         </View>
       </View>
@@ -36,7 +40,7 @@ export function PickerModal({ children, onConfirm, onDismiss }: PickerModalProps
 
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  fill: { flex: 1 },
+  dismissArea: { flex: 1 },
   // No horizontal padding: the iOS calendar is 320 points wide, like the narrowest phone.
   sheet: {
     alignSelf: 'center',
@@ -49,5 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   picker: { alignItems: 'center' },
-  actions: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.lg },
+  actions: { paddingHorizontal: spacing.lg },
 }));

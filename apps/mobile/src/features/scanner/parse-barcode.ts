@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../shared/dates';
-import { parseGs1Date, parseGs1Elements } from './gs1';
-import { expandUpcE, normalizeGtin } from './gtin';
+import { parseGs1Date, parseGs1Elements } from './barcode/gs1';
+import { expandUpcE, normalizeGtin } from './barcode/gtin';
 
 export interface ParsedBarcode {
   /** Always 14 digits, so that every symbology of one product gives the same value. */

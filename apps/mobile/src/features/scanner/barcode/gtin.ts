@@ -1,6 +1,8 @@
 const GTIN_LENGTH = 14;
 // Examples: 95012346, 036000291452, 5012345678900, 09506000134352
 const GTIN_PATTERN = /^(?:\d{8}|\d{12,14})$/;
+// The zeros that pad an 8, 12 or 13-digit code, as in 00036000291452
+const PADDING_PATTERN = /^(?:0{6}|0{1,2})/;
 // Example: 03523322
 const UPC_E_PATTERN = /^0\d{7}$/;
 
@@ -30,4 +32,9 @@ export function expandUpcE(code: string): string {
   if (modeDigit === '3') return `${code.slice(0, 4)}00000${code.slice(4, 6)}${checkDigit}`;
   if (modeDigit === '4') return `${code.slice(0, 5)}00000${code.slice(5, 6)}${checkDigit}`;
   return `${code.slice(0, 6)}0000${modeDigit}${checkDigit}`;
+}
+
+/** Returns the shortest standard form of a GTIN-14. */
+export function formatGtin(gtin: string): string {
+  return gtin.replace(PADDING_PATTERN, '');
 }

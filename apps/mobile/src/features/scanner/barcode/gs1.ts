@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { toIsoDate, type IsoDate } from '../../shared/dates';
+import { toIsoDate, type IsoDate } from '../../../shared/dates';
 
 /** GS1 values by application identifier, for example "01" -> "09506000134352". */
 export type Gs1Elements = ReadonlyMap<string, string>;

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RowGroup } from '../../components/card';
+import { CheckMark } from '../../components/check-mark';
+import { ListRow } from '../../components/list-row';
+import { Text } from '../../components/text';
+import { countDaysBetween, parseIsoDate, type IsoDate } from '../../shared/dates';
+import { deviceLocale } from '../../shared/format';
+import { capitalizeText } from '../../shared/text';
+import { useToday } from '../../shared/use-today';
+import { describeDaysLeft } from '../inventory/urgency';
+
+// Always with the year, because the user compares it with the pack.
+const fullDateFormat = new Intl.DateTimeFormat(deviceLocale, {
+  day: 'numeric',
+  month: 'long',
+  year: 'numeric',
+});
+
+interface DateChoicesProps {
+  dates: IsoDate[];
+  selectedDate: IsoDate;
+  onSelect: (date: IsoDate) => void;
+}
+
+export function DateChoices({ dates, selectedDate, onSelect }: DateChoicesProps): ReactNode {
+  const today = useToday();
+  const title = dates.length === 1 ? 'Is this the date?' : 'Which date is it?';
+  return (
+    <>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <View role="radiogroup" aria-label={title}>
+        <RowGroup>
+          {dates.map((date) => (
+            <ListRow
+              key={date}
+              role="radio"
+              title={fullDateFormat.format(parseIsoDate(date))}
+              description={capitalizeText(describeDaysLeft(countDaysBetween(today, date)))}
+              isChecked={date === selectedDate}
+              trailing={<CheckMark isChecked={date === selectedDate} />}
+              onPress={() => onSelect(date)}
+            />
+          ))}
+        </RowGroup>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface ScannerState {
+  /** Whether the camera stays open after a barcode, to read the printed date. */
+  isDateStepEnabled: boolean;
+}
+
+/** A preference of this phone, so it outlasts a sign-out. */
+export const useScannerStore = create(
+  persist<ScannerState>(() => ({ isDateStepEnabled: false }), {
+    name: 'crisper.scanner',
+    storage: createJSONStorage(() => AsyncStorage),
+  }),
+);
