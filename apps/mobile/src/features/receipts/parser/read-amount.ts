@@ -19,7 +19,7 @@ const CURRENCY = '(?:[$£€]|EUR|GBP|USD|CAD|AUD|NZD)';
 const TRAILING_AMOUNT_PATTERN = new RegExp(
   `(?:^|\\s|(?=[$£€]))(${MINUS}|\\()?${CURRENCY}?\\s?(${MINUS})?` +
     `(\\d{1,4} ?[.,] ?|\\.)(\\d\\d)(\\s?${MINUS})?` +
-    `(?!\\s?(?:kg|lb|1b|oz|ml|[ap]m)\\b)[^a-z\\d/]{0,3}(?:[a-z]{1,3}|[a-z]?\\d[a-z]?)?(?: [a-z])?[^a-z\\d/]*$`,
+    `(?!\\s?(?:kg|lb|1b|oz|ml|ea|[ap]m)\\b)[^a-z\\d/]{0,3}(?:[a-z]{1,3}|[a-z]?\\d[a-z]?)?(?: [a-z])?[^a-z\\d/]*$`,
   'i',
 );
 /** Example: `MILK.....1.45` or `MILK1.45` */

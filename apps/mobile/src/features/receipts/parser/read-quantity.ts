@@ -21,7 +21,7 @@ const WEIGHT_PRICING_PATTERN = new RegExp(
 );
 /** Examples: `2 @ $1.99`, `2 x £0.49`, `2 AT 1 FOR 0.68`, `Quantity: 4 @ $1.89 each` */
 const COUNT_PRICING_PATTERN = new RegExp(
-  `(?:^|\\s|\\()(?:(?:qty|quantity)\\W*)?(\\d{1,2})\\s?(?:ea\\s?)?(?:[@©®x×*]|at\\b|\\s(?=\\S+ ea))\\s?` +
+  `(?:^|\\s|\\()(?:(?:qty|quantity)\\W*)?(\\d{1,2})\\s?(?:ea\\.?\\s?)?(?:[@©®x×*]|at\\b|\\s(?=\\S+ ea))\\s?` +
     `(?:(\\d{1,2})\\s?(?:/|for)\\s?)?${PRICE}${PER_UNIT}`,
   'i',
 );

@@ -1,0 +1,1 @@
+export { RowEditorScreen as default } from '../../../src/features/item-review/row-editor-screen';

@@ -1,0 +1,22 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { navigateBack, StackHeader } from '../../components/headers';
+import { ItemFormScreen } from '../inventory/form/item-form-screen';
+import { useRowEditorStore } from './row-editor-store';
+
+export function RowEditorScreen(): ReactNode {
+  const edit = useRowEditorStore((state) => state.edit);
+  if (!edit) return <Redirect href="/" />;
+
+  return (
+    <ItemFormScreen
+      header={<StackHeader title={edit.title} />}
+      prefill={edit.prefill}
+      saveLabel="Done"
+      onSave={(draft) => {
+        edit.onSave(draft);
+        navigateBack();
+      }}
+    />
+  );
+}
