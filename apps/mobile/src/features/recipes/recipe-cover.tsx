@@ -1,0 +1,65 @@
+import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { createThemedStyles, radius, shadows, sizes, spacing, useTheme } from '../../shared/theme';
+import { Illustration } from '../foods/illustration';
+import type { IllustrationName } from '../foods/illustration-icons';
+import { designCover } from './cover-design';
+import type { RecipeSuggestion } from './rank-recipes';
+
+export const COVER_HEIGHT = sizes.tileLarge + spacing.xl;
+
+function SideIllustration({ name }: { name: IllustrationName | undefined }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.side}>{name && <Illustration name={name} size={sizes.touchTarget} />}</View>
+  );
+}
+
+/** An illustrated cover. A photo is drawn over it, so it also shows while one loads or fails. */
+export function RecipeCover({ suggestion }: { suggestion: RecipeSuggestion }): ReactNode {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const { title, image } = suggestion.recipe;
+  const { dish, sideIllustrations } = designCover(title, suggestion.ingredients);
+
+  return (
+    <View aria-hidden style={[styles.cover, { backgroundColor: colors[dish.tone].container }]}>
+      <SideIllustration name={sideIllustrations[0]} />
+      <View style={styles.plate}>
+        <Illustration name={dish.illustration} size={sizes.illustrationLarge - spacing.sm} />
+      </View>
+      <SideIllustration name={sideIllustrations[1]} />
+      {image !== null && (
+        <Image
+          testID="recipe-photo"
+          source={{ uri: image }}
+          recyclingKey={image}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cover: {
+    height: COVER_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
+  plate: {
+    width: sizes.tileLarge,
+    height: sizes.tileLarge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: spacing.sm,
+    borderColor: colors.surfaceVariant,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.control,
+  },
+  side: { width: sizes.touchTarget },
+}));
