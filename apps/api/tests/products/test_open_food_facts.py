@@ -30,6 +30,8 @@ def test_columns_are_selected_by_name():
     [
         ("Crème fraîche Süß", "Crème fraîche Süß"),
         ('"Big" 12" pizza', '"Big" 12" pizza'),
+        ('"Big"', '"Big"'),
+        ('"12"" pizza, thin"', '12" pizza, thin'),
         ("Salt &amp; vinegar", "Salt & vinegar"),
         ("Raspberry, " * 8 + "ab", "Raspberry, " * 4 + "Raspberry"),
         ("a" * 30 + " " + "b" * 29 + " c", "a" * 30 + " " + "b" * 29),

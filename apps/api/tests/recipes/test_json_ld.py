@@ -65,6 +65,7 @@ def test_source_url_falls_back_to_the_documents_page():
     [
         (IMAGE_URL, IMAGE_URL),
         ([IMAGE_URL, "https://example.com/other.jpg"], IMAGE_URL),
+        (["https://example.com/soup-225x225.jpg", IMAGE_URL], IMAGE_URL),
         ({"@type": "ImageObject", "url": IMAGE_URL}, IMAGE_URL),
         ([{"@type": "ImageObject", "contentUrl": IMAGE_URL}], IMAGE_URL),
         ({"@id": f"{IMAGE_URL}#image"}, IMAGE_URL),
@@ -73,7 +74,7 @@ def test_source_url_falls_back_to_the_documents_page():
         (None, None),
     ],
 )
-def test_image_is_the_first_web_url(image, expected):
+def test_image_is_the_first_full_size_web_url(image, expected):
     assert parse_node({"image": image}).image == expected
 
 

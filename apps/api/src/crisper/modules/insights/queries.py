@@ -3,8 +3,8 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Date, cast, func, select
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import Date, DateTime, cast, func, literal, select, true
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from crisper.database import db
 from crisper.modules.categories.models import Category
@@ -30,9 +30,12 @@ class ItemGroup(NamedTuple):
 
 
 def list_closed_item_groups(member: Member, period: Period) -> list[ItemGroup]:
-    interval_index = func.width_bucket(Item.closed_at, array(period.interval_starts)) - 1
-    closed_date = cast(func.timezone(member.timezone.key, Item.closed_at), Date)
-    days_left = Item.expiry_date - closed_date
+    """Sum the items of period and of the one before it. Sets the transaction's time zone."""
+    # AT TIME ZONE would look the zone up by name for each row.
+    db.session.execute(select(func.set_config("timezone", member.timezone.key, true())))
+    interval_starts = literal(period.interval_starts, ARRAY(DateTime(timezone=True)))
+    interval_index = func.width_bucket(Item.closed_at, interval_starts) - 1
+    days_left = Item.expiry_date - cast(Item.closed_at, Date)
     group_keys = (
         interval_index.label("interval_index"),
         Item.status,

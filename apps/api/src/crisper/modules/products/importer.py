@@ -75,7 +75,7 @@ def read_lines(path: Path) -> Iterator[str]:
         is_compressed = file.peek().startswith(GZIP_MAGIC_NUMBER)
         stream = gzip.GzipFile(fileobj=file) if is_compressed else file
         # With errors="replace", an invalid byte costs at most its own row.
-        with io.TextIOWrapper(stream, "utf-8-sig", errors="replace", newline="\n") as text:
+        with io.TextIOWrapper(stream, "utf-8-sig", errors="replace") as text:
             while lines := text.readlines(READ_CHUNK_BYTES):
                 yield from lines
                 progress_bar.update(file.tell() - progress_bar.n)

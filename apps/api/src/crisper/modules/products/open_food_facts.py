@@ -18,14 +18,15 @@ HEADER_EXCERPT_LENGTH = 60
 # Each tuple is in order of preference. Layouts differ, so only REQUIRED_COLUMNS must be present.
 NAME_COLUMNS = ("product_name", "abbreviated_product_name", "generic_name")
 BRAND_COLUMNS = ("brands", "brands_en", "brands_tags")
-IMAGE_COLUMNS = ("image_url", "image_small_url")
-COLUMNS = ("code", "categories_tags", *NAME_COLUMNS, *BRAND_COLUMNS, *IMAGE_COLUMNS)
+COLUMNS = ("code", "categories_tags", "image_url", *NAME_COLUMNS, *BRAND_COLUMNS)
 REQUIRED_COLUMNS = ("code", "product_name")
 
 # Matches "0034000470693": 4 to 40 digits after any leading zeros.
 BARCODE_PATTERN = re.compile(r"0*[1-9][0-9]{3,39}")
 # The "xx:" of "xx:acme".
 LANGUAGE_PREFIX_PATTERN = re.compile(r"^[a-z]{2}:")
+# Matches '"12"" pizza"' and '"Acme,Meadow"', as a spreadsheet saves them, but not '"Big"'.
+QUOTED_FIELD_PATTERN = re.compile(r'"(?=.*(?:,|""))((?:[^"]|"")*)"')
 
 CATEGORY_TAGS_FILE = files("crisper.modules.products") / "data" / "category-tags.toml"
 CATEGORY_RULES = [
@@ -59,11 +60,11 @@ def read_products(lines: Iterator[str]) -> Iterator[ProductRow | SkipReason]:
     rows = (line.split("\t") for line in lines if not line.isspace())
     header = [column.strip().lower() for column in next(rows, [])]
     _validate_header(header)
-    column_indexes = {column: header.index(column) for column in COLUMNS if column in header}
+    indexes = {column: header.index(column) for column in COLUMNS if column in header}
     for row in rows:
         if len(row) == len(header):
             yield _parse_row(
-                {column: row[index].strip() for column, index in column_indexes.items()}
+                {column: _unquote(row[index].strip()) for column, index in indexes.items()}
             )
         else:
             yield SkipReason.COLUMN_COUNT
@@ -77,6 +78,11 @@ def _validate_header(header: list[str]) -> None:
             f"the first line has no {' or '.join(missing_columns)} column; expected the "
             f"tab-separated UTF-8 header of the Open Food Facts export, found {first_line!r}"
         )
+
+
+def _unquote(field: str) -> str:
+    match = field.startswith('"') and QUOTED_FIELD_PATTERN.fullmatch(field)
+    return match[1].replace('""', '"') if match else field
 
 
 def _parse_row(fields: dict[str, str]) -> ProductRow | SkipReason:
@@ -97,13 +103,15 @@ def _parse_row(fields: dict[str, str]) -> ProductRow | SkipReason:
         name=_truncate_at_word(name, MAX_NAME_LENGTH),
         brand=_truncate_at_word(brand, MAX_BRAND_LENGTH) or None,
         image_url=_find_image_url(fields),
-        seed_key=_find_seed_key(fields.get("categories_tags", "").split(",")),
+        seed_key=_find_seed_key(set(fields.get("categories_tags", "").split(","))),
     )
 
 
 def _get_first_text(fields: dict[str, str], columns: tuple[str, ...]) -> str:
-    texts = (clean_text(fields[column]) for column in columns if fields.get(column))
-    return next(filter(None, texts), "")
+    for column in columns:
+        if fields.get(column):
+            return clean_text(fields[column])
+    return ""
 
 
 def _truncate_at_word(text: str, max_length: int) -> str:
@@ -114,10 +122,13 @@ def _truncate_at_word(text: str, max_length: int) -> str:
 
 
 def _find_image_url(fields: dict[str, str]) -> str | None:
-    urls = (fields.get(column, "") for column in IMAGE_COLUMNS)
+    url = fields.get("image_url")
     # The export writes "invalid" in place of the directory of a product whose code it rejects.
-    return next((url for url in urls if is_web_url(url) and "/invalid/" not in url), None)
+    return url if url and is_web_url(url) and "/invalid/" not in url else None
 
 
-def _find_seed_key(tags: list[str]) -> SeedKey | None:
-    return next((key for key, rule_tags in CATEGORY_RULES if not rule_tags.isdisjoint(tags)), None)
+def _find_seed_key(tags: set[str]) -> SeedKey | None:
+    for seed_key, rule_tags in CATEGORY_RULES:
+        if not rule_tags.isdisjoint(tags):
+            return seed_key
+    return None

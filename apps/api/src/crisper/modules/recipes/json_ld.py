@@ -21,6 +21,8 @@ RECIPE_TYPE_PATTERN = re.compile(r"(?:schema:|https?://schema\.org/)?Recipe", re
 HTML_TAG_PATTERN = re.compile(r"</?[a-z][^<>]*>", re.IGNORECASE)
 # A newline, "<br />" or "</li>".
 LINE_BREAK_PATTERN = re.compile(r"\n|<br\s*/?>|</li>|</p>", re.IGNORECASE)
+# Matches "soup-225x225.jpg", a copy that is too narrow for a card.
+THUMBNAIL_PATTERN = re.compile(r"-[1-4]\d\dx\d+\.\w+$")
 
 
 class InvalidRecipeError(ValueError):
@@ -74,21 +76,24 @@ def _parse_ingredients(value: JsonValue) -> list[str]:
 
 
 def _find_source_url(node: JsonObject, document: JsonValue) -> str | None:
-    if url := _find_web_url([node.get("url")]):
-        return url
+    if urls := _list_web_urls(node.get("url")):
+        return urls[0]
     pages = [other for other in _walk_nodes(document) if "WebPage" in _list_types(other)]
-    node_id = _find_web_url([node.get("mainEntityOfPage"), node.get("@id"), *pages])
-    # The fragment of an @id ("#recipe") names a node of the document, not a part of the page.
-    return node_id.partition("#")[0] if node_id else None
+    node_ids = _list_web_urls([node.get("mainEntityOfPage"), node.get("@id"), *pages])
+    return _remove_fragment(node_ids[0]) if node_ids else None
 
 
 def _find_image_url(node: JsonObject, document: JsonValue, source_url: str) -> str | None:
     images = [_resolve_reference(image, document) for image in _to_list(node.get("image"))]
-    url = _find_web_url([*images, node.get("thumbnailUrl")])
+    urls = map(_remove_fragment, _list_web_urls([*images, node.get("thumbnailUrl")]))
     # An unresolved reference such as "<source_url>#primaryimage" is not the address of an image.
-    if url is None or url.startswith(f"{source_url}#"):
-        return None
-    return url.partition("#")[0]
+    image_urls = [url for url in urls if url != _remove_fragment(source_url)]
+    return min(image_urls, key=lambda url: bool(THUMBNAIL_PATTERN.search(url)), default=None)
+
+
+def _remove_fragment(node_id: str) -> str:
+    """The fragment of an @id ("#recipe") names a node of the document, not a part of a page."""
+    return node_id.partition("#")[0]
 
 
 def _resolve_reference(value: JsonValue, document: JsonValue) -> JsonValue:
@@ -99,9 +104,9 @@ def _resolve_reference(value: JsonValue, document: JsonValue) -> JsonValue:
     return max(nodes, key=len, default=value)
 
 
-def _find_web_url(values: list[JsonValue]) -> str | None:
-    urls = (url.strip() for url in _list_strings(values, keys=("contentUrl", "url", "@id")))
-    return next(filter(is_web_url, urls), None)
+def _list_web_urls(value: JsonValue) -> list[str]:
+    urls = (url.strip() for url in _list_strings(value, keys=("contentUrl", "url", "@id")))
+    return list(filter(is_web_url, urls))
 
 
 def _calculate_total_minutes(node: JsonObject) -> int | None:
@@ -136,7 +141,7 @@ def _list_strings(value: JsonValue, keys: tuple[str, ...] = ("@value",)) -> list
 
 
 def _list_types(node: JsonObject) -> list[str]:
-    return _list_strings(node.get("@type"))
+    return [node_type.strip() for node_type in _list_strings(node.get("@type"))]
 
 
 def _to_list(value: JsonValue) -> list[JsonValue]:

@@ -38,8 +38,15 @@ main {
   padding: 16px 16px 32px;
 }
 
+.course {
+  padding: 16px 16px 4px;
+  color: var(--primary);
+  font-size: 0.875rem;
+  font-weight: 600;
+}
+
 h1 {
-  padding: 16px;
+  padding: 0 16px 16px;
   font-size: 1.75rem;
   line-height: 1.215;
   letter-spacing: -0.02em;
@@ -104,7 +111,7 @@ footer,
 .facts {
   display: flex;
   flex-wrap: wrap;
-  gap: 8px 32px;
+  gap: 8px 24px;
   padding: 0 16px 16px;
   font-weight: 600;
 }

@@ -18,6 +18,7 @@
     <circle r="54" fill="#fff" />
     {% include "recipes/dishes/" ~ recipe.course ~ ".svg" %}
   </svg>
+  <p class="course">{{ recipe.course | replace("-", " ") | capitalize }}</p>
   <h1>{{ recipe.title }}</h1>
   <dl class="facts">
     <div><dt class="caption">Serves</dt><dd>{{ recipe.servings }}</dd></div>
