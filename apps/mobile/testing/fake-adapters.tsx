@@ -55,7 +55,7 @@ function createFakeNotifications(): Notifications {
   return {
     getPermission: createAsyncMock('granted'),
     requestPermission: createAsyncMock('granted'),
-    createAndroidChannel: createAsyncMock(),
+    createAndroidChannels: createAsyncMock(),
     enableForegroundDisplay: jest.fn(),
     getPushToken: createAsyncMock(null),
     addPushTokenListener: jest.fn(() => jest.fn()),

@@ -13,7 +13,7 @@ function getOrCreatePushToken(): string {
 export const previewNotifications: Notifications = {
   getPermission: () => getPreviewPermission('notifications'),
   requestPermission: () => requestPreviewPermission('notifications'),
-  createAndroidChannel: () => Promise.resolve(),
+  createAndroidChannels: () => Promise.resolve(),
   enableForegroundDisplay: () => undefined,
   getPushToken: () => Promise.resolve({ token: getOrCreatePushToken(), platform: 'ios' }),
   addPushTokenListener: () => () => undefined,

@@ -18,7 +18,7 @@ export interface Notifications {
   getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
   /** Android 13 and later show no permission prompt before this has run. Does nothing on iOS. */
-  createAndroidChannel: () => Promise<void>;
+  createAndroidChannels: () => Promise<void>;
   /** Makes the system display notifications that arrive while the app is open. */
   enableForegroundDisplay: () => void;
   /** Resolves with null in Expo Go, which cannot receive this app's pushes. */
@@ -29,8 +29,10 @@ export interface Notifications {
   consumeLaunchTap: () => NotificationData | null;
 }
 
-// The push payload and `defaultChannel` in app.json use the same id.
+// The push payload uses the same ids, and `defaultChannel` in app.json the first one.
 const ANDROID_CHANNEL_ID = 'expiry';
+// On Android the channel, not the notification, decides whether there is a sound.
+const ANDROID_SILENT_CHANNEL_ID = 'expiry-silent';
 
 function isGranted({ status, ios }: ExpoNotifications.NotificationPermissionsStatus): boolean {
   return (
@@ -57,11 +59,16 @@ export const notifications: Notifications = {
   },
   requestPermission: async () =>
     isGranted(await ExpoNotifications.requestPermissionsAsync()) ? 'granted' : 'denied',
-  createAndroidChannel: async () => {
+  createAndroidChannels: async () => {
     if (Platform.OS !== 'android') return;
     await ExpoNotifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
       name: 'Expiry reminders',
       importance: ExpoNotifications.AndroidImportance.DEFAULT,
+    });
+    await ExpoNotifications.setNotificationChannelAsync(ANDROID_SILENT_CHANNEL_ID, {
+      name: 'Quiet expiry reminders',
+      description: 'When several reminders arrive together, all but the first are silent.',
+      importance: ExpoNotifications.AndroidImportance.LOW,
     });
   },
   enableForegroundDisplay: () => {

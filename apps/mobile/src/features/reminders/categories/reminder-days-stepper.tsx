@@ -1,0 +1,58 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { IconButton } from '../../../components/icon-button';
+import { Text } from '../../../components/text';
+import type { Category } from '../../../services/api/types';
+import { formatCount } from '../../../shared/text';
+import { createThemedStyles, radius, spacing } from '../../../shared/theme';
+import { MAX_REMINDER_DAYS, setReminderDays } from './reminder-days';
+
+/** Returns "On the day" or "3 days before". */
+export function describeReminderDays(reminderDays: number): string {
+  return reminderDays === 0 ? 'On the day' : `${formatCount(reminderDays, 'day')} before`;
+}
+
+export function ReminderDaysStepper({ category }: { category: Category }): ReactNode {
+  const styles = useStyles();
+  const reminderDays = category.reminder_days;
+
+  function changeDays(newDays: number): void {
+    setReminderDays(category, newDays);
+    AccessibilityInfo.announceForAccessibility(describeReminderDays(newDays));
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        icon={Minus}
+        label={`Fewer days for ${category.name}`}
+        variant="plain"
+        isDisabled={reminderDays <= 0}
+        onPress={() => changeDays(reminderDays - 1)}
+      />
+      <Text variant="name" isCentered style={styles.value}>
+        {reminderDays}
+      </Text>
+      <IconButton
+        icon={Plus}
+        label={`More days for ${category.name}`}
+        variant="plain"
+        isDisabled={reminderDays >= MAX_REMINDER_DAYS}
+        onPress={() => changeDays(reminderDays + 1)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  value: { minWidth: spacing.xl, fontVariant: ['tabular-nums'] },
+}));
