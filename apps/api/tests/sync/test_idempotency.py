@@ -72,10 +72,17 @@ def test_keys_of_different_users_are_independent(member_client, owner_client):
     assert get_names(member_client.get("/shopping-entries")) == ["Tea", "Bread"]
 
 
-def test_refusal_does_not_use_up_the_key(member_client):
-    member_client.delete(f"/shopping-entries/{uuid4()}", headers=KEY_HEADER)
+def test_key_reused_on_another_route_skips_no_write(member_client, item):
+    member_client.delete(f"/items/{item.id}", headers=KEY_HEADER)
 
     assert create_entry(member_client, KEY_HEADER).status_code == 201
+
+
+def test_refusal_does_not_use_up_the_key(member_client, household):
+    payload = build_item_payload(household)
+    member_client.post("/items", json=payload | {"category_id": uuid4()}, headers=KEY_HEADER)
+
+    assert member_client.post("/items", json=payload, headers=KEY_HEADER).status_code == 201
 
 
 def test_removed_member_cannot_read_a_stored_response(member, member_client, owner_client):

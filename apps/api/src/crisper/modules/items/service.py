@@ -106,6 +106,8 @@ def record_status_change(write: HouseholdWrite, item: Item, timestamp: datetime)
 
 def enforce_item_limit(household_id: UUID) -> None:
     """Raise if the current transaction has taken the household past MAX_ACTIVE_ITEMS."""
-    item_count = db.session.scalars(COUNT_ACTIVE_ITEMS, {"household_id": household_id}).one()
+    db.session.flush()
+    parameters = {"household_id": household_id}
+    item_count = db.session.connection().scalars(COUNT_ACTIVE_ITEMS, parameters).one()
     if item_count > MAX_ACTIVE_ITEMS:
         raise ConflictError("item_limit_reached", f"The limit is {MAX_ACTIVE_ITEMS} active items")

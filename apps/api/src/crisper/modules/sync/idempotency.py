@@ -1,10 +1,11 @@
 """Runs a view as one transaction that a client can safely send again."""
 
+import hashlib
 from collections.abc import Callable
 from functools import wraps
 from typing import NamedTuple
 
-from flask import Response, make_response
+from flask import Response, make_response, request
 from sqlalchemy import bindparam, insert, select
 
 from crisper.blueprints import Blueprint
@@ -42,7 +43,7 @@ def make_idempotent(
         @wraps(view)
         def run_write(headers: WriteHeaders, **arguments: object) -> Response:
             write = begin_addressed_write(headers)
-            key = headers.idempotency_key
+            key = build_scoped_key(headers.idempotency_key)
             if key and (stored_result := find_result(write, key)):
                 db.session.rollback()
                 return build_response(stored_result)
@@ -67,6 +68,13 @@ def begin_addressed_write(headers: WriteHeaders) -> HouseholdWrite:
         message = f"Household-Id={headers.household_id} is not the caller's household"
         raise ForbiddenError("household_mismatch", message)
     return begin_write(member)
+
+
+def build_scoped_key(client_key: str | None) -> str | None:
+    """Bind client_key to the method and path, so that reusing it elsewhere skips no write."""
+    if client_key is None:
+        return None
+    return hashlib.sha256(f"{request.method} {request.path} {client_key}".encode()).hexdigest()
 
 
 def build_primary_key(write: HouseholdWrite, key: str) -> dict[str, object]:

@@ -49,6 +49,7 @@ class HouseholdWrite:
 def begin_write(member: Member) -> HouseholdWrite:
     """Lock the household of member and take its next revision."""
     parameters = {"household_id": member.household_id}
+    # Executing on the session's connection skips the ORM's overhead on this hot path.
     row = db.session.connection().execute(INCREMENT_REVISION, parameters).one_or_none()
     if row is None:
         raise HouseholdRequiredError
