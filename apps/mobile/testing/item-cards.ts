@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { settleApp } from './render-app';
+import { fillField, pressButton, settleApp } from './render-app';
 
 interface RenderedElement {
   props: { style?: ViewStyle; accessibilityLabel?: string };
@@ -31,4 +31,11 @@ export function getCard(itemName: string) {
 export async function performCardAction(itemName: string, actionName: string) {
   fireEvent(getCard(itemName), 'accessibilityAction', { nativeEvent: { actionName } });
   await settleApp();
+}
+
+/** Starts from an Inventory that has items. */
+export async function addItemManually(name: string) {
+  await pressButton('Add item');
+  await fillField('Name', name);
+  await pressButton('Save');
 }

@@ -24,6 +24,8 @@ interface RenderOptions extends ServerData {
   isSignedIn?: boolean;
   /** For a test that must set a route or the network before the first render. */
   server?: FakeServer;
+  /** The initial content of AsyncStorage, as JSON values by key. */
+  storedValues?: object;
   adapters?: ReturnType<typeof createFakeAdapters>;
 }
 
@@ -72,11 +74,16 @@ export async function renderApp({ url = '/', isSignedIn = true, ...options }: Re
   const { server = new FakeServer(options), adapters = createFakeAdapters() } = options;
   jest.useFakeTimers({ now: new Date(NOW) });
   await AsyncStorage.clear();
+  for (const [key, value] of Object.entries(options.storedValues ?? {})) {
+    await AsyncStorage.setItem(key, JSON.stringify(value));
+  }
   if (isSignedIn) await adapters.tokenStorage.writeToken(buildToken(server.profile.id));
 
-  async function restartApp() {
+  async function restartApp(closedDurationMs = 0) {
     await advanceTime(2 * CACHE_PERSIST_THROTTLE_MS);
     screen.unmount();
+    jest.clearAllTimers();
+    jest.setSystemTime(Date.now() + closedDurationMs);
     await launchApp(server, adapters, url);
   }
 

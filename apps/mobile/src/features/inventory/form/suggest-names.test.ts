@@ -1,0 +1,17 @@
+import { buildItem } from '../../../../testing/factories';
+import { suggestNames } from './suggest-names';
+
+test("the household's names come before the dictionary's", () => {
+  const names = suggestNames('mil', [
+    buildItem({ name: 'Farm milk' }),
+    buildItem({ name: 'Eggs' }),
+  ]);
+
+  expect(names.slice(0, 2)).toEqual(['Farm milk', 'Milk']);
+});
+
+test('a name is suggested once, whatever its case', () => {
+  const names = suggestNames('mil', [buildItem({ name: 'milk' }), buildItem({ name: 'milk' })]);
+
+  expect(names.filter((name) => name.toLowerCase() === 'milk')).toHaveLength(1);
+});

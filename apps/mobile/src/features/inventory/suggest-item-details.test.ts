@@ -1,0 +1,58 @@
+import { buildCategories, buildItem, TODAY } from '../../../testing/factories';
+import { suggestItemDetails } from './suggest-item-details';
+
+const context = { categories: buildCategories(), earlierItems: [], today: TODAY };
+
+test.each([
+  ['Leftovers', { location: 'fridge', expiry_date: '2027-01-11' }],
+  ['Bananas', { category_id: 'produce', location: 'pantry' }],
+  ['Frozen peas', { category_id: 'frozen', location: 'freezer' }],
+])('%s follows the dictionary', (name, expected) => {
+  expect(suggestItemDetails({ name }, context)).toMatchObject(expected);
+});
+
+test("an unknown food keeps for its category's default shelf life", () => {
+  const details = suggestItemDetails({ name: 'Zzyzx', category_id: 'bakery' }, context);
+
+  expect(details.expiry_date).toBe('2027-01-12');
+});
+
+test('an empty name gets no date', () => {
+  expect(suggestItemDetails({ name: ' ' }, context).expiry_date).toBeNull();
+});
+
+test('a perishable food in the pantry is due today', () => {
+  const details = suggestItemDetails({ name: 'Chicken breast', location: 'pantry' }, context);
+
+  expect(details.expiry_date).toBe(TODAY);
+});
+
+test('a fresh food filed under Canned keeps as a tin does', () => {
+  const details = suggestItemDetails({ name: 'Peaches', category_id: 'canned' }, context);
+
+  expect(details).toMatchObject({ location: 'pantry', expiry_date: '2028-01-08' });
+});
+
+test("the household's earlier choice wins over the dictionary", () => {
+  const earlierItems = [buildItem({ name: 'Eggs', category_id: 'other', location: 'pantry' })];
+
+  const details = suggestItemDetails({ name: 'eggs' }, { ...context, earlierItems });
+
+  expect(details).toMatchObject({ category_id: 'other', location: 'pantry' });
+});
+
+test('a pack that was frozen does not send the next one to the freezer', () => {
+  const earlierItems = [buildItem({ name: 'Milk', location: 'freezer' })];
+
+  const details = suggestItemDetails({ name: 'Milk' }, { ...context, earlierItems });
+
+  expect(details.location).toBe('fridge');
+});
+
+test('a food of a deleted category goes to Other', () => {
+  const categories = context.categories.filter(({ id }) => id !== 'dairy');
+
+  const details = suggestItemDetails({ name: 'Milk' }, { ...context, categories });
+
+  expect(details.category_id).toBe('other');
+});
