@@ -26,6 +26,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   return (
     // Modal handles Android's back button and hides the screen behind from screen readers.
     <Modal
+      testID="sheet"
       aria-label={title}
       transparent
       statusBarTranslucent

@@ -53,6 +53,7 @@ export function createPersistOptions(): PersistQueryClientProviderProps['persist
     maxAge: Infinity,
     hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
     dehydrateOptions: {
+      shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: (query) => isPersistedQuery(query) && query.state.data !== undefined,
     },
   };

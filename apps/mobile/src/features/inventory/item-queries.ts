@@ -30,6 +30,21 @@ export function useExpiringItems(): SyncedList<Item> {
   return { ...list, rows };
 }
 
+export function getClosingTime(item: Item): number {
+  return Date.parse(item.closed_at ?? item.updated_at);
+}
+
+/** Returns closed items, newest first. `syncedItems` holds those closed or restored since the fetch. */
+export function mergeClosedItems(
+  fetchedItems: readonly Item[],
+  syncedItems: readonly Item[],
+): Item[] {
+  const itemsById = new Map([...fetchedItems, ...syncedItems].map((item) => [item.id, item]));
+  return [...itemsById.values()]
+    .filter((item) => item.status !== 'active')
+    .sort((first, second) => getClosingTime(second) - getClosingTime(first));
+}
+
 /** Returns the latest used or thrown away items, newest first, with queued writes applied. */
 export function useRecentlyClosedItems(): Item[] {
   const membership = useMembership();
@@ -43,14 +58,8 @@ export function useRecentlyClosedItems(): Item[] {
     },
   });
 
-  return useMemo(() => {
-    // The synced list holds what was closed or restored since the fetch, so its rows win.
-    const itemsById = new Map(
-      [...(fetchedItems ?? []), ...syncedItems].map((item) => [item.id, item]),
-    );
-    const getClosingTime = (item: Item): number => Date.parse(item.closed_at ?? item.updated_at);
-    return [...itemsById.values()]
-      .filter((item) => item.status !== 'active')
-      .sort((first, second) => getClosingTime(second) - getClosingTime(first));
-  }, [fetchedItems, syncedItems]);
+  return useMemo(
+    () => mergeClosedItems(fetchedItems ?? [], syncedItems),
+    [fetchedItems, syncedItems],
+  );
 }

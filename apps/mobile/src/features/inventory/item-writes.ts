@@ -13,7 +13,7 @@ import { enqueueWrites, type SyncScope } from '../../services/sync/write-queue';
 import { formatCount } from '../../shared/text';
 import { roundQuantity } from './quantity';
 
-const MAX_BATCH_SIZE = 200;
+export const MAX_BATCH_SIZE = 200;
 
 export const ITEM_DEFAULTS = {
   brand: null,
@@ -98,11 +98,14 @@ function getPreviousValues(item: Item, changes: ItemChanges): ItemChanges {
   return Object.fromEntries(Object.entries(item).filter(([fieldName]) => fieldName in changes));
 }
 
-export function addItems(scope: SyncScope, drafts: ItemDraft[]): void {
+/** Returns the new items, in the order of `drafts`. */
+export function addItems(scope: SyncScope, drafts: ItemDraft[]): Item[] {
+  const writes: Write<'items'>[] = [];
   for (let startIndex = 0; startIndex < drafts.length; startIndex += MAX_BATCH_SIZE) {
-    const batch = drafts.slice(startIndex, startIndex + MAX_BATCH_SIZE);
-    enqueueWrites(scope, [buildCreateWrite(scope, batch)]);
+    writes.push(buildCreateWrite(scope, drafts.slice(startIndex, startIndex + MAX_BATCH_SIZE)));
   }
+  enqueueWrites(scope, writes);
+  return writes.flatMap((write) => write.inserts ?? []);
 }
 
 export function updateItems(scope: SyncScope, items: Item[], changes: ItemChanges): Undo {

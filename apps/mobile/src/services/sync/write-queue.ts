@@ -46,6 +46,18 @@ export function removeWrites(shouldRemove: (write: QueuedWrite) => boolean): voi
   }));
 }
 
+/** Removes the writes that only make sense if `write` succeeds. */
+export function removeDependentWrites(write: QueuedWrite): void {
+  if (write.dependsOnPrevious) return;
+  const { writes } = useWriteQueue.getState();
+  const dependentWrites = new Set<QueuedWrite>();
+  for (const laterWrite of writes.slice(writes.indexOf(write) + 1)) {
+    if (!laterWrite.dependsOnPrevious) break;
+    dependentWrites.add(laterWrite);
+  }
+  removeWrites((queuedWrite) => dependentWrites.has(queuedWrite));
+}
+
 export function useUnsentWriteCount(): number {
   const userId = useSession()?.userId;
   return useWriteQueue((state) => state.writes.filter((write) => write.userId === userId).length);

@@ -50,6 +50,13 @@ function isRefusal(error: unknown): error is ApiError {
   return error.status < 500 && !RETRIED_CLIENT_STATUSES.includes(error.status);
 }
 
+function reportRefusal(write: QueuedWrite, error: ApiError): void {
+  const isAlreadyDeleted = write.request.method === 'DELETE' && error.status === 404;
+  // A lost membership is reported once, not once per write.
+  if (isAlreadyDeleted || isMembershipError(error)) return;
+  showToast(`Couldn't save ${write.subject}. ${getErrorMessage(error)}`);
+}
+
 /** Sends the queued writes of one scope, in order and one at a time. */
 class WriteSender {
   private state: 'idle' | 'sending' | 'waitingToRetry' | 'blocked' = 'idle';
@@ -98,12 +105,15 @@ class WriteSender {
     this.resumeSending();
   }
 
+  private dropWrite(write: QueuedWrite): void {
+    removeDependentWrites(write);
+    this.finishWrite(write);
+  }
+
   private handleFailure(write: QueuedWrite, error: unknown): void {
     if (isRefusal(error)) {
-      // A lost membership is reported once, not once per write.
-      if (!isMembershipError(error))
-        showToast(`Couldn't save ${write.subject}. ${getErrorMessage(error)}`);
-      this.finishWrite(write);
+      reportRefusal(write, error);
+      this.dropWrite(write);
       return;
     }
 
@@ -127,7 +137,7 @@ class WriteSender {
       blockedWrite: {
         subject: write.subject,
         retry: () => this.resumeSending(),
-        discard: () => this.finishWrite(write),
+        discard: () => this.dropWrite(write),
       },
     });
   }

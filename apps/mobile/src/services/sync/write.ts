@@ -21,6 +21,8 @@ export interface Write<Name extends ListName = ListName> {
   inserts?: RowsByListName[Name][];
   patches?: { id: string; fields: Partial<RowsByListName[Name]> }[];
   deletedIds?: string[];
+  /** Drops this write when the closest earlier write without this flag is refused. */
+  dependsOnPrevious?: true;
 }
 
 /** Returns the server's rows as they will be once `writes` are acknowledged. */

@@ -13,7 +13,7 @@ const MAX_PRICE = 99_999;
 /** Tabs and line breaks that a paste brings into a one-line field. */
 const WHITESPACE_RUN = /\s+/g;
 
-function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
+export function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
   return z
     .string()
     .trim()

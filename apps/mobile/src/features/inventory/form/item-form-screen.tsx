@@ -11,6 +11,7 @@ import { useDiscardGuard } from '../../../components/use-discard-guard';
 import type { IsoDate } from '../../../shared/dates';
 import { sizes } from '../../../shared/theme';
 import { useMembership } from '../../household/membership-context';
+import { ScanDateButton } from '../../scanner/scan-date-button';
 import { ItemIllustration } from '../item-illustration';
 import type { ItemDraft } from '../item-writes';
 import { suggestItemDetails } from '../suggest-item-details';
@@ -31,6 +32,7 @@ interface ItemFormScreenProps {
   /** Skips the question before discarding, for a caller that asks its own. */
   canLeaveUnsaved?: boolean;
   saveLabel?: string;
+  secondaryLabel?: string;
   /** A mounted form saves once. Change its `key` to enter another item. */
   onSave: (draft: ItemDraft) => void;
   onSaveAndAddMore?: (draft: ItemDraft) => void;
@@ -68,6 +70,7 @@ export function ItemFormScreen({
   prefill,
   canLeaveUnsaved = false,
   saveLabel = 'Save',
+  secondaryLabel = 'Save, add more',
   onSave,
   onSaveAndAddMore,
   children,
@@ -99,7 +102,7 @@ export function ItemFormScreen({
     <ButtonRow>
       {onSaveAndAddMore && (
         <Button
-          label="Save, add more"
+          label={secondaryLabel}
           variant="tonal"
           onPress={() => submitForm(onSaveAndAddMore)}
         />
@@ -124,6 +127,7 @@ export function ItemFormScreen({
         value={details.expiry_date}
         isSuggested={expiry === null}
         onChange={setExpiryDate}
+        labelAction={<ScanDateButton onDate={setExpiryDate} />}
       />
       <LocationField
         value={details.location}

@@ -1,12 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useMemo, useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/text';
+import { useRefreshControl } from '../../../components/use-refresh-control';
 import { useRowAnimation } from '../../../components/use-row-animation';
 import type { Item } from '../../../services/api/types';
-import { refetchPersistedQueries } from '../../../services/query-client';
-import { sizes, spacing, useTheme } from '../../../shared/theme';
+import { sizes, spacing } from '../../../shared/theme';
 import { useToday } from '../../../shared/use-today';
 import type { ItemSection } from '../item-order';
 import { ItemRow } from './item-row';
@@ -36,19 +36,12 @@ export function ItemList({
   header,
   emptyState,
 }: ItemListProps): ReactNode {
-  const { colors } = useTheme();
   const today = useToday();
   const listRef = useRef<FlashListRef<Row>>(null);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl();
   const rows = useMemo(() => flattenSections(sections), [sections]);
   useScrollToTop(listRef);
   useRowAnimation(listRef);
-
-  async function refreshList(): Promise<void> {
-    setIsRefreshing(true);
-    await refetchPersistedQueries();
-    setIsRefreshing(false);
-  }
 
   return (
     <FlashList
@@ -72,15 +65,7 @@ export function ItemList({
       }
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={<View>{emptyState}</View>}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => void refreshList()}
-          colors={[colors.primary]}
-          tintColor={colors.primary}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={refreshControl}
       // By default the list follows its first visible row, and so jumps when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
