@@ -1,4 +1,4 @@
-from typing import Annotated
+from typing import Annotated, TypeVar
 
 import limits
 from flask import current_app
@@ -15,6 +15,7 @@ BaseUrl = Annotated[
     str, Field(pattern=r"^https?://\S+$"), AfterValidator(lambda url: url.rstrip("/"))
 ]
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+SettingsType = TypeVar("SettingsType", bound=BaseSettings)
 
 
 class Settings(BaseSettings):
@@ -41,14 +42,21 @@ class Settings(BaseSettings):
     mail_default_sender: str | None = None
     mail_timeout_seconds: float = Field(default=5, gt=0)
 
+    # The import path, as module:name, of a callable that returns a PushSender.
+    push_sender: str | None = None
 
-def load_settings() -> Settings:
+
+def read_environment(settings_class: type[SettingsType]) -> SettingsType:
     """Read the environment, or exit with one line for each invalid variable."""
     try:
-        return Settings()
+        return settings_class()
     except ValidationError as error:
         lines = [f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()]
         raise SystemExit("\n".join(["Invalid environment variables:", *lines])) from None
+
+
+def load_settings() -> Settings:
+    return read_environment(Settings)
 
 
 def get_settings() -> Settings:

@@ -4,6 +4,9 @@ from typing import ParamSpec, TypeVar
 
 import gevent
 
+# Each thread keeps the memory of its largest job: 19 MiB for a password hash.
+MAX_THREAD_COUNT = 2
+
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
@@ -24,5 +27,7 @@ def run_in_thread_pool(
         except Exception as error:
             future.set_exception(error)
 
-    gevent.get_hub().threadpool.apply(resolve_future)
+    thread_pool = gevent.get_hub().threadpool
+    thread_pool.maxsize = MAX_THREAD_COUNT
+    thread_pool.apply(resolve_future)
     return future.result()
