@@ -20,10 +20,21 @@ export function useProfileQuery(): UseQueryResult<Profile> {
   });
 }
 
+/** Does nothing once the user has signed out, so that a late response leaves no data behind. */
+export async function updateCachedProfile(
+  userId: string,
+  changes: Partial<Profile>,
+): Promise<void> {
+  const queryKey = queryKeys.profile(userId);
+  // A request in flight may predate `changes`.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<Profile>(queryKey, (profile) => profile && { ...profile, ...changes });
+}
+
 export function useUpdateProfile(): UseMutationResult<Profile, Error, ProfileUpdate> {
   return useMutation({
     mutationFn: async (changes) => (await apiClient.patch<Profile>('/profile', changes)).data,
-    onSuccess: (profile) => queryClient.setQueryData(queryKeys.profile(profile.id), profile),
+    onSuccess: (profile) => updateCachedProfile(profile.id, profile),
     // Mutations in one scope run in order, so the last response holds every change.
     scope: { id: 'profile' },
   });

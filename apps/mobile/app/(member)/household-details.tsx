@@ -1,0 +1,1 @@
+export { HouseholdDetailsScreen as default } from '../../src/features/household/household-details-screen';

@@ -1,0 +1,54 @@
+import Constants from 'expo-constants';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactNode } from 'react';
+import { useAdapters } from '../../adapters/adapters-context';
+import { RowGroup } from '../../components/card';
+import { StackHeader } from '../../components/headers';
+import { IconCircle } from '../../components/icon-circle';
+import { ListRow } from '../../components/list-row';
+import { MascotCard } from '../../components/mascot-card';
+import { Screen } from '../../components/screen';
+import { Section } from '../../components/section';
+import { showToast } from '../../services/toast-store';
+import { sizes, useTheme } from '../../shared/theme';
+import { CREDITS, STORED_DATA } from './about-content';
+
+export function AboutScreen(): ReactNode {
+  const { colors } = useTheme();
+  const { browser } = useAdapters();
+
+  function openCredit(url: string): void {
+    browser.openPage(url).catch(() => showToast("We couldn't open that page."));
+  }
+
+  return (
+    <Screen header={<StackHeader title="About" />}>
+      <MascotCard
+        mood="happy"
+        tone="brand"
+        title={`Crisper ${Constants.expoConfig?.version ?? ''}`}
+        message="Eat what you have, before it goes off."
+      />
+      <Section title="What Crisper stores">
+        <RowGroup>
+          {STORED_DATA.map(({ icon, ...texts }) => (
+            <ListRow key={texts.title} {...texts} leading={<IconCircle icon={icon} />} />
+          ))}
+        </RowGroup>
+      </Section>
+      <Section title="With thanks to">
+        <RowGroup>
+          {CREDITS.map(({ url, ...texts }) => (
+            <ListRow
+              key={url}
+              {...texts}
+              role="link"
+              trailing={<ExternalLink size={sizes.iconMedium} color={colors.onSurfaceVariant} />}
+              onPress={() => openCredit(url)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAdapters } from '../../adapters/adapters-context';
+import { Button } from '../../components/button';
+import { Card } from '../../components/card';
+import { IconButton } from '../../components/icon-button';
+import { Text } from '../../components/text';
+import { TextButton } from '../../components/text-button';
+import { showToast } from '../../services/toast-store';
+import { spacing } from '../../shared/theme';
+import { regenerateInviteCode } from './household-queries';
+import { buildInviteMessage, formatInviteCode } from './invite-code';
+import { useMembership } from './membership-context';
+import { RequestDialog } from './request-dialog';
+
+/** The largest text that fits beside the two buttons on a 390-point screen. */
+const CODE_TEXT_STYLE = { fontSize: 24, letterSpacing: 1 };
+
+export function InviteCard(): ReactNode {
+  const { household, isOwner } = useMembership();
+  const { clipboard, sharing } = useAdapters();
+  const [isRegenerating, setIsRegenerating] = useState(false);
+
+  function copyCode(): void {
+    clipboard.copyText(household.invite_code).then(
+      () => showToast('Invite code copied'),
+      () => showToast("We couldn't copy the code."),
+    );
+  }
+
+  function shareCode(): void {
+    sharing
+      .shareText(buildInviteMessage(household))
+      .catch(() => showToast("We couldn't share the code. Try copying it."));
+  }
+
+  return (
+    <Card tone="brand" style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="label" color="muted">
+          Invite someone you live with
+        </Text>
+        {isOwner && <TextButton label="New code" onPress={() => setIsRegenerating(true)} />}
+      </View>
+      <View style={styles.row}>
+        <Text
+          variant="title"
+          // The spaces make a screen reader spell the code.
+          accessibilityLabel={`Invite code ${Array.from(household.invite_code).join(' ')}`}
+          selectable
+          style={CODE_TEXT_STYLE}
+        >
+          {formatInviteCode(household.invite_code)}
+        </Text>
+        <View style={styles.buttons}>
+          <IconButton icon={Copy} label="Copy invite code" onPress={copyCode} />
+          <Button label="Share" icon={Share} onPress={shareCode} />
+        </View>
+      </View>
+      {isRegenerating && (
+        <RequestDialog
+          title="Make a new invite code?"
+          message={`${formatInviteCode(household.invite_code)} will stop working. Everyone who has already joined stays.`}
+          confirmLabel="Make new code"
+          sendRequest={regenerateInviteCode}
+          successMessage="Your new invite code is ready"
+          onClose={() => setIsRegenerating(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

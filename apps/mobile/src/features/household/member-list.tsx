@@ -1,0 +1,52 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useState, type ReactNode } from 'react';
+import { Badge } from '../../components/badge';
+import { RowGroup } from '../../components/card';
+import { ListRow } from '../../components/list-row';
+import { Section } from '../../components/section';
+import { Text } from '../../components/text';
+import type { MemberResponse } from '../../services/api/types';
+import { sizes, useTheme } from '../../shared/theme';
+import { Avatar, getMemberTone } from './avatar';
+import { MemberActions } from './member-actions';
+import { getOwnerName } from './members';
+import { useMembership } from './membership-context';
+
+export function MemberList(): ReactNode {
+  const { colors } = useTheme();
+  const { household, userId, isOwner } = useMembership();
+  const [selectedMember, setSelectedMember] = useState<MemberResponse | null>(null);
+
+  function renderMember(member: MemberResponse, index: number): ReactNode {
+    const isCurrentUser = member.id === userId;
+    const canManage = isOwner && !isCurrentUser;
+    return (
+      <ListRow
+        key={member.id}
+        title={isCurrentUser ? `${member.display_name} (you)` : member.display_name}
+        leading={<Avatar name={member.display_name} tone={getMemberTone(index)} />}
+        trailing={
+          <>
+            {member.id === household.owner_id && <Badge label="Owner" tone="brand" />}
+            {canManage && <Ellipsis size={sizes.icon} color={colors.onSurface} />}
+          </>
+        }
+        onPress={canManage ? () => setSelectedMember(member) : undefined}
+      />
+    );
+  }
+
+  return (
+    <Section title="Members">
+      <RowGroup>{household.members.map(renderMember)}</RowGroup>
+      {!isOwner && (
+        <Text variant="caption" color="muted">
+          {`Only ${getOwnerName(household)} can remove members or change the code.`}
+        </Text>
+      )}
+      {selectedMember && (
+        <MemberActions member={selectedMember} onClose={() => setSelectedMember(null)} />
+      )}
+    </Section>
+  );
+}
