@@ -66,6 +66,16 @@ def test_exif_orientation_is_applied(store_image):
     assert store_image(encode_image(exif=exif)).size == (20, 40)
 
 
+def test_malformed_exif_tag_is_ignored(store_image):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Artist: "Sam"})
+    text_tag, number_tag = ExifTags.Base.Artist.to_bytes(2), ExifTags.Base.XResolution.to_bytes(2)
+
+    image = store_image(encode_image(exif=exif.tobytes().replace(text_tag, number_tag)))
+
+    assert image.size == (20, 40)
+
+
 def test_transparent_area_becomes_white(store_image):
     assert store_image(encode_image("PNG", mode="RGBA")).getpixel((0, 0)) == (255, 255, 255)
 

@@ -1,6 +1,6 @@
 import io
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from crisper.errors import PayloadTooLargeError, ValidationFailedError
 
@@ -21,12 +21,8 @@ def reencode_image(data: bytes) -> bytes:
     """Return data as an upright JPEG without metadata, or raise an ApiError if it is invalid."""
     if len(data) > MAX_IMAGE_BYTES:
         raise PayloadTooLargeError(f"The image exceeds {MAX_IMAGE_BYTES} bytes")
-    image = decode_image(data)
-    # A new image inherits no EXIF, XMP or comment, and turns transparent areas white.
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
     output = io.BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    decode_image(data).save(output, "JPEG", quality=JPEG_QUALITY)
     return output.getvalue()
 
 
@@ -37,10 +33,20 @@ def decode_image(data: bytes) -> Image.Image:
             if image.width * image.height > MAX_IMAGE_PIXELS:
                 raise TooManyPixelsError
             image.thumbnail((MAX_STORED_SIDE_PIXELS, MAX_STORED_SIDE_PIXELS), reducing_gap=1)
-            return ImageOps.exif_transpose(image).convert("RGBA")
+            return copy_upright_pixels(image)
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError from error
-    # Pillow reports a corrupt PNG chunk as a SyntaxError.
-    except (OSError, SyntaxError, ValueError) as error:
+    # Pillow reports a corrupt PNG chunk as SyntaxError and a corrupt orientation as IndexError.
+    except (IndexError, OSError, SyntaxError, ValueError) as error:
         message = f"Input should be a complete image in one of {', '.join(ACCEPTED_FORMATS)}"
         raise ValidationFailedError({"file": [message]}) from error
+
+
+def copy_upright_pixels(image: Image.Image) -> Image.Image:
+    """Return image on a white canvas, which inherits no EXIF, XMP or comment."""
+    pixels = image.convert("RGBA")
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(pixels, mask=pixels)
+    # exif_transpose serializes the other tags of its argument, and raises if one is malformed.
+    canvas.getexif()[ExifTags.Base.Orientation] = image.getexif().get(ExifTags.Base.Orientation)
+    return ImageOps.exif_transpose(canvas)

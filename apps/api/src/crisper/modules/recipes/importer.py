@@ -53,7 +53,8 @@ def import_recipes(paths: tuple[Path, ...]) -> None:
     for path in tqdm(list(find_recipe_files(paths)), unit="file", disable=None):
         for result in read_recipe_file(path):
             if isinstance(result, InvalidRecipeError):
-                tqdm.write(f"Skipped {click.format_filename(path)}: {result}")
+                with tqdm.external_write_mode():
+                    click.echo(f"Skipped {click.format_filename(path)}: {result}")
                 skipped_count += 1
             else:
                 store_recipes([result])
