@@ -37,8 +37,8 @@ interface ItemReviewScreenProps extends ReviewRowsState {
   addedVia: AddedVia;
   /** Called at most once, with the selected rows. */
   onAdd: (reviewedItems: ReviewedItem[]) => void;
-  /** A `ListRow` after "Add a missed item". */
-  extraAction?: ReactNode;
+  /** Shown below the list. */
+  children?: ReactNode;
 }
 
 /** A list of items to check, edit and add together. */
@@ -49,7 +49,7 @@ export function ItemReviewScreen({
   rows,
   setRows,
   onAdd,
-  extraAction,
+  children,
 }: ItemReviewScreenProps): ReactNode {
   const context = useSuggestionContext();
   const { discardDialog, saveOnce } = useDiscardGuard(true);
@@ -113,8 +113,8 @@ export function ItemReviewScreen({
           leading={<IconCircle icon={Plus} />}
           onPress={() => openRowEditor({ title: 'Missed item', prefill: {}, onSave: appendRow })}
         />
-        {extraAction}
       </RowGroup>
+      {children}
       {isBulkEditing && (
         <BulkEditSheet
           rowCount={selectedRows.length}
