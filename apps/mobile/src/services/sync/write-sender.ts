@@ -9,6 +9,7 @@ import type { ListUpdate } from './list-snapshot';
 import type { ListName, RowsByListName } from './write';
 import {
   isInScope,
+  removeDependentWrites,
   removeWrites,
   useWriteQueue,
   type QueuedWrite,
