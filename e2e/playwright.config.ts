@@ -31,6 +31,16 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
+    // Keeps the notification prompt out of the tests that are not about it.
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: PREVIEW_URL,
+          localStorage: [{ name: 'crisper.permission.notifications', value: 'granted' }],
+        },
+      ],
+    },
     launchOptions: { executablePath: findChromium() },
   },
   projects: [

@@ -9,6 +9,7 @@ import { useHouseholdSync } from '../../services/sync/use-household-sync';
 import { useProfileQuery } from '../auth/profile-queries';
 import { useCategoriesQuery, useHouseholdQuery } from '../household/household-queries';
 import { MembershipContext, type Membership } from '../household/membership-context';
+import { usePendingReminderDays } from '../reminders/categories/reminder-days';
 import { MemberNavigator } from './member-navigator';
 
 function LoadingScreen({ error }: { error: Error | null }): ReactNode {
@@ -34,7 +35,8 @@ interface HouseholdLayoutProps {
 
 function HouseholdLayout({ profile, householdId }: HouseholdLayoutProps): ReactNode {
   const { data: household, error: householdError } = useHouseholdQuery(householdId);
-  const { data: categories, error: categoriesError } = useCategoriesQuery(householdId);
+  const { data: storedCategories, error: categoriesError } = useCategoriesQuery(householdId);
+  const categories = usePendingReminderDays(storedCategories);
   useHouseholdSync(householdId);
 
   const membership = useMemo((): Membership | null => {

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ANIMATION_DURATION_MS } from '../../shared/theme';
+import { NotificationSetup } from '../reminders/notification-setup';
 import { BlockedWriteDialog } from './blocked-write-dialog';
 
 export function MemberNavigator(): ReactNode {
@@ -15,6 +16,7 @@ export function MemberNavigator(): ReactNode {
         })}
       />
       <BlockedWriteDialog />
+      <NotificationSetup />
     </>
   );
 }
