@@ -8,5 +8,5 @@ export const SAMPLE_BARCODES = [
   { name: 'Tomatoes', type: 'upc_a', data: '036000291452' },
   { name: 'With date', type: 'datamatrix', data: `010950600013435217${GS1_EXPIRY_DATE}10AB1` },
   { name: 'In-store', type: 'ean13', data: '2112345004501' },
-  { name: 'Unknown', type: 'ean13', data: '5099999999994' },
+  { name: 'Unknown', type: 'ean13', data: '5099999999995' },
 ];

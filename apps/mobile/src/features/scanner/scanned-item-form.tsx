@@ -3,10 +3,10 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
 import { navigateBack, StackHeader } from '../../components/headers';
 import { IconButton } from '../../components/icon-button';
-import { showToast } from '../../services/toast-store';
 import { useMembership } from '../household/membership-context';
 import { ItemFormScreen } from '../inventory/form/item-form-screen';
-import { addItems, type ItemDraft } from '../inventory/item-writes';
+import type { ItemDraft } from '../inventory/item-writes';
+import { saveNewItem } from '../inventory/save-new-item';
 import type { ScanResult } from './barcode-queries';
 import { ProductCard } from './product-card';
 
@@ -31,8 +31,7 @@ export function ScannedItemForm({ scan, onAddMore }: ScannedItemFormProps): Reac
   const membership = useMembership();
 
   function saveItem(draft: ItemDraft, onSaved: () => void): void {
-    addItems(membership, [draft]);
-    showToast(`${draft.name} added to the ${draft.location}`);
+    saveNewItem(membership, draft);
     onSaved();
   }
 
