@@ -1,6 +1,6 @@
 import { spawnSync } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 import concurrently from 'concurrently';
-import { lanNetworkSync } from 'lan-network';
 
 const API_PORT = 8000;
 const METRO_PORT = 8081;
@@ -11,13 +11,20 @@ function areServerPackagesInstalled(): boolean {
   return spawnSync('poetry', ['-C', 'apps/api', 'run', ...pythonArguments]).status === 0;
 }
 
+/** Returns the address at which a phone on the same network reaches this computer. */
+function getLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((entries) => entries ?? []);
+  const lanEntry = addresses.find(({ family, internal }) => family === 'IPv4' && !internal);
+  return process.env.LAN_ADDRESS ?? lanEntry?.address ?? 'localhost';
+}
+
 if (!areServerPackagesInstalled()) {
   console.error("The server's packages are missing. Run: poetry -C apps/api install");
   process.exit(1);
 }
 
-const phoneApiUrl =
-  process.env.EXPO_PUBLIC_API_URL ?? `http://${lanNetworkSync().address}:${API_PORT}`;
+const lanAddress = getLanAddress();
+const phoneApiUrl = `http://${lanAddress}:${API_PORT}`;
 
 const { result } = concurrently(
   [
@@ -34,7 +41,11 @@ const { result } = concurrently(
     {
       name: 'phone',
       command: `npm start --workspace apps/mobile -- --port ${METRO_PORT}`,
-      env: { EXPO_PUBLIC_API_URL: phoneApiUrl, EXPO_OFFLINE: '1' },
+      env: {
+        EXPO_PUBLIC_API_URL: phoneApiUrl,
+        REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress,
+        EXPO_OFFLINE: '1',
+      },
       // Expo prints its QR code and reads its keyboard shortcuts only when it owns the terminal.
       raw: true,
     },

@@ -44,7 +44,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'flows', testIgnore: 'screenshots/**' },
+    { name: 'flows', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmarks', testDir: 'benchmarks', workers: 1 },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([variant, options]) => ({
       name: `screenshots-${variant}`,
       testDir: 'screenshots',

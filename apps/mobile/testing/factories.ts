@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { randomUUID } from 'node:crypto';
 import { SEED_CATEGORY_NAMES } from '../src/features/foods/seed-categories';
 import type {
   Category,

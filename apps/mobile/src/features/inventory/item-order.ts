@@ -1,7 +1,7 @@
 import type { Category, Item } from '../../services/api/types';
 import type { IsoDate } from '../../shared/dates';
-import { compareNames } from '../../shared/text';
 import { getCategoryById } from '../household/categories';
+import { getFoldedTexts } from './item-search';
 import { isExpired } from './urgency';
 
 export interface ItemSection {
@@ -9,16 +9,18 @@ export interface ItemSection {
   items: Item[];
 }
 
-function compareByExpiry(first: Item, second: Item): number {
-  if (first.expiry_date === second.expiry_date) return compareNames(first.name, second.name);
-  if (first.expiry_date === null) return 1;
-  if (second.expiry_date === null) return -1;
-  return first.expiry_date < second.expiry_date ? -1 : 1;
-}
+const LATEST_DATE = '9999-12-31';
 
-/** Orders items by expiry date, then by name. Items without a date come last. */
+/** Orders items by expiry date, then by name without case or accents. Undated items come last. */
 export function sortByExpiry(items: readonly Item[]): Item[] {
-  return [...items].sort(compareByExpiry);
+  // Plain string keys, because each Intl.Collator comparison is a native call in Hermes.
+  return items
+    .map((item) => ({
+      item,
+      key: `${item.expiry_date ?? LATEST_DATE}${getFoldedTexts(item).name}\n${item.id}`,
+    }))
+    .sort((first, second) => (first.key < second.key ? -1 : 1))
+    .map(({ item }) => item);
 }
 
 export function groupByCategory(
