@@ -21,12 +21,10 @@ function CatalogueCredit(): ReactNode {
     <View style={styles.credit}>
       <TextButton
         label="From Open Food Facts"
-        tone="grey"
         onPress={() => void browser.openPage(CATALOGUE_URL)}
       />
       <TextButton
-        label="ODbL licence"
-        tone="grey"
+        label="Open Database License"
         onPress={() => void browser.openPage(CATALOGUE_LICENCE_URL)}
       />
     </View>

@@ -34,12 +34,7 @@ function ProductScanner({ onComplete }: { onComplete: (scan: ScanResult) => void
 
   return (
     <CameraScreen
-      header={
-        <>
-          <StackHeader title="Add item" exit="close" />
-          {!undatedScan && <AddModeSwitch mode="scan" />}
-        </>
-      }
+      header={<StackHeader title="Add item" exit="close" />}
       step={undatedScan ? dateStep : barcodeStep}
       fallbackAction={
         <Button
@@ -48,7 +43,9 @@ function ProductScanner({ onComplete }: { onComplete: (scan: ScanResult) => void
           onPress={() => router.replace('/add/manual')}
         />
       }
-    />
+    >
+      {!undatedScan && <AddModeSwitch mode="scan" />}
+    </CameraScreen>
   );
 }
 

@@ -20,7 +20,7 @@ const NOTICES_BY_STATUS = {
 };
 
 interface DateStepOptions {
-  /** Shown above the camera picture until there is a result. */
+  /** Shown below the camera picture until there is a result. */
   introduction?: ReactNode;
   onDate: (date: IsoDate) => void;
   onSkip: () => void;
@@ -33,7 +33,7 @@ export function useDateStep({ introduction, onDate, onSkip }: DateStepOptions): 
   const viewfinder = {
     cameraRef,
     isBusy,
-    hint: isBusy ? 'Hold still…' : 'Point at the printed date',
+    hint: isBusy ? 'Hold still…' : 'Point at the date',
   };
 
   if (reading.status === 'found') {

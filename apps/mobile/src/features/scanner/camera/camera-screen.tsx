@@ -11,7 +11,7 @@ import { Viewfinder, type ViewfinderProps } from './viewfinder';
 
 /** The content of one step. The camera keeps running when the step changes. */
 export interface CameraStep extends ViewfinderProps {
-  /** Shown above the camera picture, so that it is in view at any text size. */
+  /** Shown below the camera picture. */
   panel: ReactNode;
   footer: ReactNode;
 }
@@ -21,9 +21,16 @@ interface CameraScreenProps {
   step: CameraStep;
   /** The button that continues without the camera. */
   fallbackAction: ReactNode;
+  /** Shown below the header in every state. */
+  children?: ReactNode;
 }
 
-export function CameraScreen({ header, step, fallbackAction }: CameraScreenProps): ReactNode {
+export function CameraScreen({
+  header,
+  step,
+  fallbackAction,
+  children,
+}: CameraScreenProps): ReactNode {
   const { systemSettings } = useAdapters();
   const permission = useCameraPermission();
   const [hasMountError, setHasMountError] = useState(false);
@@ -32,10 +39,11 @@ export function CameraScreen({ header, step, fallbackAction }: CameraScreenProps
   if (permission === 'denied') {
     return (
       <Screen header={header}>
+        {children}
         <EmptyState
           mood="searching"
           title="Crisper needs your camera"
-          message="It reads barcodes and printed dates, so you don't have to type them. Allow the camera in Settings."
+          message="Allow it in Settings to scan barcodes and dates instead of typing them."
         >
           <Button
             label="Settings"
@@ -51,6 +59,7 @@ export function CameraScreen({ header, step, fallbackAction }: CameraScreenProps
   if (hasMountError) {
     return (
       <Screen header={header}>
+        {children}
         <EmptyState
           mood="worried"
           title="The camera didn't start"
@@ -66,12 +75,13 @@ export function CameraScreen({ header, step, fallbackAction }: CameraScreenProps
   return (
     <Screen header={header} footer={footer} layout="fill">
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {panel}
+        {children}
         <Viewfinder
           {...viewfinderProps}
           hasPermission={permission === 'granted'}
           onMountError={() => setHasMountError(true)}
         />
+        {panel}
       </ScrollView>
     </Screen>
   );
