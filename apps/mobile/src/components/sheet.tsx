@@ -49,6 +49,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             handleComponent={null}
             backgroundComponent={null}
             enablePanDownToClose
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             animationConfigs={ANIMATION_CONFIG}
             onClose={onClose}
             style={styles.sheet}
