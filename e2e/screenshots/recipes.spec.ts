@@ -61,7 +61,8 @@ test('recipes past the rate limit', async ({ page }) => {
 test('recipes offline', async ({ page }) => {
   await openDemoRecipes(page);
   await expect(getCookedButton(page)).toBeVisible();
-  await page.context().setOffline(true);
+  // Only the API is cut off: the preview fetches the mascot, which a phone has in its bundle.
+  await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.getByRole('checkbox', { name: 'Salmon' }).click();
   await expect(page.getByText('Recipes need a connection')).toBeVisible();
   await captureScreen(page, 'recipes-offline');

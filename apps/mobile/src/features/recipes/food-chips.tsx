@@ -7,7 +7,7 @@ import type { StockedFood } from './stocked-foods';
 
 /** The most foods that one search accepts. */
 const MAX_SELECTION_SIZE = 6;
-const MAX_UNSELECTED_INDEX = 24;
+const URGENT_CHIP_COUNT = 25;
 
 interface FoodChipsProps {
   stockedFoods: StockedFood[];
@@ -17,7 +17,7 @@ interface FoodChipsProps {
 
 export function FoodChips({ stockedFoods, selectedNames, onChange }: FoodChipsProps): ReactNode {
   const offeredFoods = stockedFoods.filter(
-    ({ name }, index) => index <= MAX_UNSELECTED_INDEX || selectedNames.includes(name),
+    ({ name }, index) => index < URGENT_CHIP_COUNT || selectedNames.includes(name),
   );
 
   function toggleFood(name: string): void {

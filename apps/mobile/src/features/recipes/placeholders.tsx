@@ -65,8 +65,10 @@ export function SearchPlaceholder({
       <EmptyState
         mood="sleeping"
         title="Recipes need a connection"
-        message="They'll be here as soon as you're back online."
-      />
+        message="They'll be here when you're back online."
+      >
+        <Button label="Retry" variant="tonal" isLoading={search.isFetching} onPress={retrySearch} />
+      </EmptyState>
     );
   }
   if (search.isPending || search.isPlaceholderData || search.isFetching) return <RecipeSkeleton />;

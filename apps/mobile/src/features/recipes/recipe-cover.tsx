@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createThemedStyles, radius, shadows, sizes, spacing, useTheme } from '../../shared/theme';
+import { lightTheme, radius, shadows, sizes, spacing, useTheme } from '../../shared/theme';
 import { Illustration } from '../foods/illustration';
 import type { IllustrationName } from '../foods/illustration-icons';
 import { designCover } from './cover-design';
@@ -10,7 +10,6 @@ import type { RecipeSuggestion } from './rank-recipes';
 export const COVER_HEIGHT = sizes.tileLarge + spacing.xl;
 
 function SideIllustration({ name }: { name: IllustrationName | undefined }): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.side}>{name && <Illustration name={name} size={sizes.touchTarget} />}</View>
   );
@@ -19,7 +18,6 @@ function SideIllustration({ name }: { name: IllustrationName | undefined }): Rea
 /** An illustrated cover. A photo is drawn over it, so it also shows while one loads or fails. */
 export function RecipeCover({ suggestion }: { suggestion: RecipeSuggestion }): ReactNode {
   const { colors } = useTheme();
-  const styles = useStyles();
   const { title, image } = suggestion.recipe;
   const { dish, sideIllustrations } = designCover(title, suggestion.ingredients);
 
@@ -42,7 +40,7 @@ export function RecipeCover({ suggestion }: { suggestion: RecipeSuggestion }): R
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   cover: {
     height: COVER_HEIGHT,
     flexDirection: 'row',
@@ -57,9 +55,10 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.round,
     borderWidth: spacing.sm,
-    borderColor: colors.surfaceVariant,
-    backgroundColor: colors.surface,
+    // A white plate in both themes: several dishes are drawn in dark pans.
+    borderColor: lightTheme.colors.background,
+    backgroundColor: lightTheme.colors.surface,
     boxShadow: shadows.control,
   },
   side: { width: sizes.touchTarget },
-}));
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/text';
+import { formatList } from '../../shared/text';
+import { spacing } from '../../shared/theme';
+import { useToday } from '../../shared/use-today';
+import { getCategoryById } from '../household/categories';
+import { useMembership } from '../household/membership-context';
+import { getDaysLeft, getUrgency, isExpiringSoon } from '../inventory/urgency';
+import { UrgencyBadge } from '../inventory/urgency-badge';
+import type { RecipeSuggestion } from './rank-recipes';
+
+type UsedFoodsProps = Pick<RecipeSuggestion, 'selectedFoods' | 'otherFoods'>;
+
+/** Shows a badge for each selected or urgent item that a recipe uses, and names the rest. */
+export function UsedFoods({ selectedFoods, otherFoods }: UsedFoodsProps): ReactNode {
+  const { categories } = useMembership();
+  const today = useToday();
+  const urgentFoods = otherFoods.filter(({ item }) => isExpiringSoon(item, categories, today));
+  const remainingNames = otherFoods
+    .filter((otherFood) => !urgentFoods.includes(otherFood))
+    .map(({ name }) => name.toLowerCase());
+
+  return (
+    <>
+      <View style={styles.badges}>
+        {[...selectedFoods, ...urgentFoods].map(({ item }) => {
+          const { reminder_days } = getCategoryById(categories, item.category_id);
+          const urgency = getUrgency(getDaysLeft(item, today), reminder_days);
+          return <UrgencyBadge key={item.id} label={item.name} urgency={urgency} />;
+        })}
+      </View>
+      {remainingNames.length > 0 && (
+        <Text variant="caption" color="muted">
+          {`Also uses your ${formatList(remainingNames)}`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
