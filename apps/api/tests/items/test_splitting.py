@@ -116,6 +116,37 @@ def test_merge_keeps_another_members_use(member_client, owner_client, item):
     assert get_quantities(merge_part(member_client, item.id, part["id"])) == [5]
 
 
+@pytest.mark.parametrize("changes", [{"status": "used"}, {"location": "freezer"}])
+def test_merge_after_the_remainder_was_closed_restores_the_part(
+    member_client, owner_client, item, changes
+):
+    _, part = split_item(member_client, item.id, 2, **changes).json
+    patch_item(owner_client, item.id, status="discarded")
+
+    merge_part(member_client, item.id, part["id"])
+
+    rows = member_client.get("/items").json
+    assert [(row["quantity"], row["location"]) for row in rows] == [(2, "fridge")]
+
+
+def test_merge_leaves_a_closed_remainder_unchanged(member_client, owner_client, item):
+    _, part = split_item(member_client, item.id, 2, status="used").json
+    remainder = patch_item(owner_client, item.id, status="discarded").json
+
+    merge_part(member_client, item.id, part["id"])
+
+    assert member_client.get("/items/history").json == [remainder]
+
+
+def test_merge_does_not_reopen_an_item_that_was_closed_before_the_split(member_client, item):
+    patch_item(member_client, item.id, status="used")
+    _, part = split_item(member_client, item.id, 2, status="discarded").json
+
+    (row,) = merge_part(member_client, item.id, part["id"]).json
+
+    assert (row["quantity"], row["status"]) == (6, "used")
+
+
 def test_item_cannot_be_merged_into_itself(member_client, item):
     assert get_invalid_fields(merge_part(member_client, item.id, item.id)) == ["part_id"]
 

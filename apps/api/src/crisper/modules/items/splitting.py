@@ -1,13 +1,13 @@
 """Split and merge move relative quantities, so concurrent use of one item adds up."""
 
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from crisper.changes import ChangeType
 from crisper.database import db
 from crisper.errors import ValidationFailedError
-from crisper.modules.items.models import FRACTION_SCALE, MAX_QUANTITY, Item
-from crisper.modules.items.schemas import ItemSplit
+from crisper.modules.items.models import FRACTION_SCALE, MAX_QUANTITY, Item, ItemStatus
+from crisper.modules.items.schemas import ItemChanges, ItemSplit
 from crisper.modules.items.service import (
     apply_item_changes,
     enforce_item_limit,
@@ -35,8 +35,9 @@ def split_item(write: HouseholdWrite, item_id: UUID, split: ItemSplit) -> list[I
         apply_item_changes(write, item, split.changes, timestamp)
         return [item]
 
+    fraction = round(item.fraction * split.quantity / item.quantity, FRACTION_SCALE)
+    part = insert_copy(write, item, id=split.id, quantity=split.quantity, fraction=fraction)
     # A relative change never loses a conflict, so it is dated no earlier than what it changes.
-    part = insert_part(write, item, split)
     apply_item_changes(write, part, split.changes, max(timestamp, part.created_at))
     remainder = {"quantity": item.quantity - part.quantity}
     apply_latest_changes(
@@ -47,28 +48,35 @@ def split_item(write: HouseholdWrite, item_id: UUID, split: ItemSplit) -> list[I
     return [item, part]
 
 
-def insert_part(write: HouseholdWrite, item: Item, split: ItemSplit) -> Item:
+def insert_copy(write: HouseholdWrite, item: Item, **overrides: object) -> Item:
     values = {column.name: getattr(item, column.name) for column in Item.__table__.columns}
-    values.update(
-        id=split.id,
-        quantity=split.quantity,
-        fraction=round(item.fraction * split.quantity / item.quantity, FRACTION_SCALE),
-        field_timestamps={},
-    )
+    values.update(overrides, field_timestamps={})
     return insert_missing_rows(write, Item, [values])[0]
 
 
 def merge_item(write: HouseholdWrite, item_id: UUID, part_id: UUID) -> Item:
-    """Add the quantity of part_id back to item_id, and delete the part."""
+    """Delete part_id, and return the row that now holds its quantity.
+
+    That row is item_id, or a new active copy of it if item_id has been closed since the split.
+    """
     item = get_item(write.household_id, item_id)
     part = get_item(write.household_id, part_id)
     if part is item or part.unit is not item.unit:
         raise ValidationFailedError({"part_id": ["part_id must be another item in the same unit"]})
+    db.session.delete(part)
+    write.publish_change(ChangeType.ITEMS, deleted_id=part_id)
+    # A split gives both rows one revision, so with equal revisions the item was already closed.
+    if item.status is not ItemStatus.ACTIVE and item.revision != part.revision:
+        return restore_part(write, item, part)
     if item.quantity + part.quantity > MAX_QUANTITY:
         raise ValidationFailedError({"part_id": [f"The total quantity exceeds {MAX_QUANTITY}"]})
     item.quantity += part.quantity
     item.fraction = min(item.fraction + part.fraction, Decimal(1))
     item.revision = write.revision
-    db.session.delete(part)
-    write.publish_change(ChangeType.ITEMS, deleted_id=part_id)
     return item
+
+
+def restore_part(write: HouseholdWrite, item: Item, part: Item) -> Item:
+    copy = insert_copy(write, item, id=uuid4(), quantity=part.quantity, fraction=part.fraction)
+    apply_item_changes(write, copy, ItemChanges(status=ItemStatus.ACTIVE), write.now)
+    return copy
