@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import IntegrityError
 
 from crisper.database import db
+from crisper.modules.households.models import Household
 from dev.databases import replace_database_name
 from tests.factories import (
     HouseholdFactory,
@@ -13,7 +14,7 @@ from tests.factories import (
     ShoppingEntryFactory,
     UserFactory,
 )
-from tests.helpers import get_error
+from tests.helpers import build_authorization, get_error
 
 
 @pytest.mark.parametrize(
@@ -72,6 +73,17 @@ def test_server_recovers_after_its_connection_is_cut(create_configured_client):
         session.execute(select(func.pg_terminate_backend(backend_pid, 5000)))
 
     assert [client.get("/health").status_code for _ in range(2)] == [503, 200]
+
+
+def test_write_to_a_locked_household_times_out(create_configured_client, member_client, item):
+    client = create_configured_client(database_lock_timeout_seconds=0.01)
+
+    with Session() as session:
+        session.execute(select(Household).with_for_update())
+        headers = build_authorization(member_client.token)
+        response = client.delete(f"/items/{item.id}", headers=headers)
+
+    assert get_error(response) == (503, "database_unavailable")
 
 
 def test_database_error_does_not_quote_its_parameters(owner):

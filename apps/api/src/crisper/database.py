@@ -13,6 +13,8 @@ NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
     "ck": "ck_%(table_name)s_%(constraint_name)s",
 }
+# libpq parameters, in seconds. By default a lost database machine goes unnoticed for hours.
+CONNECTION_TIMEOUTS = {"connect_timeout": 5, "keepalives_idle": 15, "keepalives_interval": 2}
 
 
 class Base(DeclarativeBase):

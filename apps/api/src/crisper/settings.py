@@ -25,6 +25,8 @@ class Settings(BaseSettings):
 
     database_url: str = Field(pattern=r"^postgresql(\+psycopg)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1)
+    # Without it, writes to a household that a lost machine has locked would fill the pool.
+    database_lock_timeout_seconds: float = Field(default=10, gt=0)
     secret_key: SecretStr = Field(min_length=32)
     public_url: BaseUrl | None = None
     # The number of reverse proxies that append to X-Forwarded-For. With 0 the header is ignored.

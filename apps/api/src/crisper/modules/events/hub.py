@@ -5,10 +5,11 @@ from uuid import UUID
 import psycopg
 from flask import current_app
 from flask.ctx import AppContext
+from psycopg.conninfo import make_conninfo
 from sqlalchemy.exc import SQLAlchemyError
 
 from crisper.changes import CHANGE_CHANNEL, Change, ChangeType
-from crisper.database import db
+from crisper.database import CONNECTION_TIMEOUTS, db
 from crisper.modules.events.service import load_events, load_session_households
 from crisper.modules.events.subscriber import CloseCode, Subscriber
 
@@ -93,14 +94,6 @@ class EventHub:
 
 def open_listen_connection() -> psycopg.Connection:
     url = db.engine.url.set(drivername="postgresql").render_as_string(hide_password=False)
-    # The connection only reads, so without keepalives a dead peer would go unnoticed for hours.
-    connection = psycopg.connect(
-        url,
-        autocommit=True,
-        connect_timeout=5,
-        keepalives_idle=15,
-        keepalives_interval=5,
-        keepalives_count=3,
-    )
+    connection = psycopg.connect(make_conninfo(url, **CONNECTION_TIMEOUTS), autocommit=True)
     connection.execute(f"LISTEN {CHANGE_CHANNEL}")
     return connection
