@@ -10,9 +10,9 @@ from crisper.modules.sessions.service import start_session
 from crisper.settings import Settings
 from dev.databases import create_temporary_database
 from dev.fake_mailer import FakeMailer
+from dev.live_server import run_live_server
 from tests.factories import HouseholdFactory, ItemFactory, Session, UserFactory, get_current_time
-from tests.helpers import extract_link_token
-from tests.live_server import run_live_server
+from tests.helpers import LIVE_SERVER_POOL_SIZE, extract_link_token
 
 
 @pytest.fixture(scope="session")
@@ -150,7 +150,8 @@ def request_link_token(anonymous_client, mailer):
 @pytest.fixture(scope="session")
 def live_server(settings, migrated_app):
     """The production entry point with two gunicorn workers, on the same database as `app`."""
-    with run_live_server(settings) as server:
+    live_settings = settings.model_copy(update={"database_pool_size": LIVE_SERVER_POOL_SIZE})
+    with run_live_server(live_settings) as server:
         yield server
 
 

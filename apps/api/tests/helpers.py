@@ -1,5 +1,4 @@
 import re
-import socket
 import time
 from datetime import timedelta
 from uuid import uuid4
@@ -7,6 +6,7 @@ from uuid import uuid4
 from tests.factories import get_category_id, get_current_time
 
 TIMEOUT_SECONDS = 30
+LIVE_SERVER_POOL_SIZE = 3
 
 
 def get_error(response):
@@ -67,8 +67,3 @@ def wait_until(predicate):
 
 def join_household(client, invite_code):
     return client.post("/household/join", json={"invite_code": invite_code})
-
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]

@@ -8,7 +8,8 @@ from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Message
 from aiosmtpd.smtp import AuthResult
 
-from tests.helpers import extract_link_token, find_free_port, get_error
+from dev.live_server import find_free_port
+from tests.helpers import extract_link_token, get_error
 
 HOST = "127.0.0.1"
 MAIL_SETTINGS = {

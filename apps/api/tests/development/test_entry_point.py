@@ -8,10 +8,10 @@ import pytest
 
 from crisper.database import db
 from crisper.modules.households.models import Household
+from dev.live_server import API_DIRECTORY, find_free_port
 from dev.seeding import DEMO_PASSWORD, seed_database_once
 from tests.factories import load_rows
-from tests.helpers import TIMEOUT_SECONDS, build_authorization, find_free_port, log_in
-from tests.live_server import API_DIRECTORY
+from tests.helpers import TIMEOUT_SECONDS, build_authorization, log_in
 
 COMMAND = [sys.executable, "-m", "dev", "--host=127.0.0.1"]
 

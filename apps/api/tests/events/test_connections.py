@@ -4,9 +4,9 @@ from contextlib import closing
 import pytest
 from sqlalchemy import text
 
+from dev.event_socket import EventSocket
 from tests.factories import PASSWORD, Session
-from tests.helpers import patch_item
-from tests.live_server import DATABASE_POOL_SIZE
+from tests.helpers import LIVE_SERVER_POOL_SIZE, patch_item
 
 TERMINATE_LISTENERS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
@@ -21,24 +21,36 @@ def terminate_listeners():
 
 @pytest.mark.parametrize("message", ['{"token": "invalid"}', '{"token": 1}', "[]", "not JSON"])
 def test_invalid_first_message_closes_with_4401(live_server, message):
-    with closing(live_server.open_socket(message)) as socket:
+    with closing(EventSocket(live_server.address, message)) as socket:
         assert socket.receive_close_code() == 4401
 
 
 def test_oversized_message_closes_the_socket(live_server):
-    with closing(live_server.open_socket("x" * 5000)) as socket:
+    with closing(EventSocket(live_server.address, "x" * 5000)) as socket:
         assert socket.receive_close_code() == 1009
 
 
+def test_message_after_authentication_closes_the_socket(open_socket, member_client):
+    socket = open_socket(member_client.token)
+
+    socket.connection.send("")
+
+    assert socket.receive_close_code() == 1009
+
+
 def test_user_without_a_household_is_closed_with_4403(live_server, invitee_client):
-    with closing(live_server.open_socket(json.dumps({"token": invitee_client.token}))) as socket:
+    with closing(
+        EventSocket(live_server.address, json.dumps({"token": invitee_client.token}))
+    ) as socket:
         assert socket.receive_close_code() == 4403
 
 
 def test_any_origin_can_connect(live_server, member_client):
     message = json.dumps({"token": member_client.token})
 
-    with closing(live_server.open_socket(message, origin="https://app.example.com")) as socket:
+    with closing(
+        EventSocket(live_server.address, message, origin="https://app.example.com")
+    ) as socket:
         assert socket.receive_event() == {"type": "connection.ready"}
 
 
@@ -94,7 +106,7 @@ def test_logout_on_another_phone_keeps_the_socket(
 
 def test_idle_sockets_hold_no_pooled_connection(live_server, open_socket, member_client):
     with live_server.route_to_worker(0):
-        for _ in range(DATABASE_POOL_SIZE + 1):
+        for _ in range(LIVE_SERVER_POOL_SIZE + 1):
             open_socket(member_client.token)
 
         assert live_server.send_request("GET", "/health").status_code == 200

@@ -1,5 +1,6 @@
 import pytest
 
+from dev.live_server import WORKER_COUNT
 from tests.factories import HouseholdFactory, ItemFactory, ShoppingEntryFactory, UserFactory
 from tests.helpers import (
     build_authorization,
@@ -9,7 +10,6 @@ from tests.helpers import (
     patch_item,
     split_item,
 )
-from tests.live_server import WORKER_COUNT
 
 
 @pytest.fixture

@@ -37,7 +37,7 @@ class SimulatedPhone:
 
     def disconnect_socket(self):
         if self.socket is not None:
-            self.socket.shutdown()
+            self.socket.close()
             self.socket = None
 
     def send_next_write(self, is_response_lost=False):

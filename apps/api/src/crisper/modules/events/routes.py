@@ -60,6 +60,8 @@ Sock().route("/events", bp=blueprint)(handle_socket)
 
 def receive_session_id(socket: Server) -> UUID:
     message = socket.receive(timeout=AUTHENTICATION_TIMEOUT_SECONDS)
+    # Later messages would be buffered without limit. Any size exceeds -1, which closes the socket.
+    socket.max_message_size = -1
     try:
         authentication = SocketAuthentication.model_validate_json(message or "")
     except ValidationError as error:
