@@ -85,8 +85,7 @@ def run_live_server(
     # gunicorn inherits a listening socket, so the first request waits in its backlog.
     with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         options = [f"--bind=fd://{listener.fileno()}", f"--workers={worker_count}"]
-        if log_file is not None:
-            options.append("--access-logfile=-")
+        options.append("--access-logfile=-" if log_file else "--log-level=warning")
         process = subprocess.Popen(
             [
                 sys.executable,

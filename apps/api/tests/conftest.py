@@ -11,8 +11,9 @@ from crisper.settings import Settings
 from dev.databases import create_temporary_database
 from dev.fake_mailer import FakeMailer
 from dev.live_server import run_live_server
+from dev.smtp_inbox import extract_link_token
 from tests.factories import HouseholdFactory, ItemFactory, Session, UserFactory, get_current_time
-from tests.helpers import LIVE_SERVER_POOL_SIZE, extract_link_token
+from tests.helpers import LIVE_SERVER_POOL_SIZE
 
 
 @pytest.fixture(scope="session")

@@ -1,4 +1,3 @@
-import re
 import time
 from datetime import timedelta
 from uuid import uuid4
@@ -53,10 +52,6 @@ def log_in(client, email, password):
 
 def build_authorization(token):
     return {"Authorization": f"Bearer {token}"}
-
-
-def extract_link_token(text):
-    return re.search(r"token=([\w-]+)", text).group(1)
 
 
 def wait_until(predicate):

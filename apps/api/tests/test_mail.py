@@ -5,11 +5,11 @@ from contextlib import ExitStack
 import pytest
 import trustme
 from aiosmtpd.controller import Controller
-from aiosmtpd.handlers import Message
 from aiosmtpd.smtp import AuthResult
 
 from dev.live_server import find_free_port
-from tests.helpers import extract_link_token, get_error
+from dev.smtp_inbox import SmtpInbox, extract_link_token
+from tests.helpers import get_error
 
 HOST = "127.0.0.1"
 MAIL_SETTINGS = {
@@ -20,22 +20,13 @@ MAIL_SETTINGS = {
 TRUSTED_AUTHORITY = trustme.CA()
 
 
-class Inbox(Message):
-    def __init__(self):
-        super().__init__()
-        self.messages = []
-
-    def handle_message(self, message):
-        self.messages.append(message)
-
-
 def authenticate_sender(_server, _session, _envelope, _mechanism, credentials):
     return AuthResult(success=tuple(credentials) == (b"crisper", b"smtp-secret"), handled=False)
 
 
 @pytest.fixture
 def inbox():
-    return Inbox()
+    return SmtpInbox()
 
 
 @pytest.fixture
