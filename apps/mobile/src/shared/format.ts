@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import { countDaysBetween, parseIsoDate, type IsoDate } from './dates';
 
 /** Beyond this distance from today, a date without its year is ambiguous. */
@@ -27,6 +27,16 @@ const monthAndYearFormat = new Intl.DateTimeFormat(deviceLocale, {
   month: 'short',
   year: 'numeric',
 });
+const twelveHourFormat = new Intl.DateTimeFormat(deviceLocale, {
+  hour: 'numeric',
+  minute: '2-digit',
+  hourCycle: 'h12',
+});
+const twentyFourHourFormat = new Intl.DateTimeFormat(deviceLocale, {
+  hour: '2-digit',
+  minute: '2-digit',
+  hourCycle: 'h23',
+});
 
 function isNearToday(date: IsoDate, today: IsoDate): boolean {
   return Math.abs(countDaysBetween(today, date)) <= MAX_DAYS_WITHOUT_YEAR;
@@ -42,6 +52,12 @@ export function formatDate(date: IsoDate, today: IsoDate): string {
 export function formatShortDate(date: IsoDate, today: IsoDate): string {
   const dateFormat = isNearToday(date, today) ? dayAndMonthFormat : monthAndYearFormat;
   return dateFormat.format(parseIsoDate(date));
+}
+
+/** Returns "08:00" or "8:00 am". The device's clock setting can differ from its locale's default. */
+export function formatTime(date: Date): string {
+  const usesTwelveHours = getCalendars()[0].uses24hourClock === false;
+  return (usesTwelveHours ? twelveHourFormat : twentyFourHourFormat).format(date);
 }
 
 export function formatNumber(value: number): string {

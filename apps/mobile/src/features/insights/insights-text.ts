@@ -45,7 +45,8 @@ export function describeTotal(
   if (item_count === 0) return { headline: 'Nothing', detail: itemCountText };
   if (value === null) return { headline: itemCountText, detail: 'No prices added' };
 
-  const pricedCountText = `${formatFractionalCount(priced_item_count)} with a price`;
+  // Non-breaking spaces make a narrow card wrap at the comma.
+  const pricedCountText = `${formatFractionalCount(priced_item_count)}\u00a0with\u00a0a\u00a0price`;
   return {
     headline: formatMoney(value, currency),
     detail: priced_item_count < item_count ? `${itemCountText}, ${pricedCountText}` : itemCountText,

@@ -76,7 +76,7 @@ export function ExportScreen(): ReactNode {
       <ExportCard
         icon={FileUser}
         title="All your data"
-        description="Your account, household, food, history and shopping list, in a JSON file that's yours to keep."
+        description="Your account, household, food, history and shopping list, in one JSON file."
         buttonLabel="Export my data"
         fetchFile={fetchAccountFile}
       />

@@ -1,8 +1,8 @@
+import type { ListGroup } from '../../../components/grouped-list';
 import type { Item } from '../../../services/api/types';
 import { countDaysBetween, toIsoDate, type IsoDate } from '../../../shared/dates';
 import { formatDate } from '../../../shared/format';
-import type { ListGroup } from '../../shopping/grouped-list';
-import { getClosingTime } from './closed-items';
+import { getClosingTime } from '../../inventory/item-queries';
 
 function formatDayTitle(date: IsoDate, today: IsoDate): string {
   if (date === today) return 'Today';

@@ -5,7 +5,7 @@ import type { Item } from '../../../services/api/types';
 import { PERSISTED_QUERY_OPTIONS, queryClient, queryKeys } from '../../../services/query-client';
 import { useSyncedList } from '../../../services/sync/synced-list';
 import { useMembership } from '../../household/membership-context';
-import { mergeClosedItems } from './closed-items';
+import { mergeClosedItems } from '../../inventory/item-queries';
 
 const PAGE_SIZE = 50;
 
@@ -47,7 +47,7 @@ export function useHistory(): History {
   const { rows: syncedItems } = useSyncedList(membership, 'items');
   const { data, isFetching, hasNextPage, error, fetchNextPage } = useInfiniteQuery({
     ...PERSISTED_QUERY_OPTIONS,
-    // Items closed while this screen was shut may have left the synced list since.
+    // Items closed while this query was unmounted may have left the synced list since.
     refetchOnMount: 'always',
     queryKey: queryKeys.household(householdId, 'history'),
     queryFn: ({ pageParam, signal }) => fetchHistoryPage(pageParam, signal),

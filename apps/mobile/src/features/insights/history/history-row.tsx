@@ -4,17 +4,15 @@ import { Text } from '../../../components/text';
 import { TextButton } from '../../../components/text-button';
 import type { Item } from '../../../services/api/types';
 import { showToast } from '../../../services/toast-store';
-import { deviceLocale } from '../../../shared/format';
+import { formatTime } from '../../../shared/format';
 import { spacing } from '../../../shared/theme';
 import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
 import { useMembership, type Membership } from '../../household/membership-context';
 import { CLOSED_STATUS_LABELS } from '../../inventory/close-items';
 import { ItemIllustration } from '../../inventory/item-illustration';
+import { getClosingTime } from '../../inventory/item-queries';
 import { updateItems } from '../../inventory/item-writes';
 import { formatQuantity } from '../../inventory/quantity';
-import { getClosingTime } from './closed-items';
-
-const timeFormat = new Intl.DateTimeFormat(deviceLocale, { hour: 'numeric', minute: '2-digit' });
 
 /** Returns "Used by Sam", or "Used" when that person is no longer a member. */
 function describeClosing(item: Item, { userId, household }: Membership): string {
@@ -28,6 +26,7 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: Item }): Re
   const membership = useMembership();
   const isNarrow = useIsNarrowLayout();
   const quantityText = formatQuantity(item.quantity, item.unit);
+  const timeText = formatTime(new Date(getClosingTime(item)));
 
   function restoreItem(): void {
     updateItems(membership, [item], { status: 'active' });
@@ -45,7 +44,7 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: Item }): Re
             <Text variant="caption" color="muted">{` · ${quantityText}`}</Text>
           </Text>
           <Text variant="caption" color={item.status === 'discarded' ? 'red' : 'muted'}>
-            {`${describeClosing(item, membership)} · ${timeFormat.format(getClosingTime(item))}`}
+            {`${describeClosing(item, membership)} · ${timeText}`}
           </Text>
         </View>
         <View>

@@ -1,12 +1,12 @@
 import { useMemo, type ReactNode } from 'react';
 import { Button } from '../../../components/button';
 import { ErrorState } from '../../../components/error-state';
+import { GroupedList } from '../../../components/grouped-list';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
 import { Skeleton } from '../../../components/skeleton';
 import { getErrorMessage } from '../../../services/api/error-messages';
 import { useToday } from '../../../shared/use-today';
-import { GroupedList } from '../../shopping/grouped-list';
 import { NoClosedItems } from '../no-closed-items';
 import { ReportHeader } from '../report-header';
 import { groupByClosingDay } from './history-days';
@@ -33,6 +33,7 @@ function HistoryPlaceholder({ history }: { history: History }): ReactNode {
 }
 
 function NextPageControls({ history }: { history: History }): ReactNode {
+  if (!history.hasMore) return null;
   return (
     <>
       {history.error && <Notice tone="grey" message={getErrorMessage(history.error)} />}
@@ -56,8 +57,13 @@ export function HistoryScreen(): ReactNode {
       <GroupedList
         groups={groups}
         renderRow={(item) => <HistoryRow item={item} />}
-        placeholder={<HistoryPlaceholder history={history} />}
-        footer={groups.length > 0 && history.hasMore && <NextPageControls history={history} />}
+        footer={
+          groups.length > 0 ? (
+            <NextPageControls history={history} />
+          ) : (
+            <HistoryPlaceholder history={history} />
+          )
+        }
         onEndReached={history.error ? undefined : history.loadMore}
       />
     </Screen>

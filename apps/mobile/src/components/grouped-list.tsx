@@ -3,9 +3,10 @@ import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
-import { Text } from '../../components/text';
-import { useRowAnimation } from '../../components/use-row-animation';
-import { createThemedStyles, radius, sizes, spacing } from '../../shared/theme';
+import { createThemedStyles, radius, sizes, spacing } from '../shared/theme';
+import { Text } from './text';
+import { useRefreshControl } from './use-refresh-control';
+import { useRowAnimation } from './use-row-animation';
 
 export interface ListGroup<Row> {
   key: string;
@@ -34,9 +35,8 @@ interface GroupedListProps<Row> {
   /** A group without rows is left out. */
   groups: readonly ListGroup<Row>[];
   renderRow: (row: Row) => ReactNode;
-  /** Shown while there are no rows. */
-  placeholder: ReactNode;
-  footer?: ReactNode;
+  /** Follows the rows. It also holds an empty, loading or error state. */
+  footer: ReactNode;
   onEndReached?: () => void;
 }
 
@@ -44,12 +44,12 @@ interface GroupedListProps<Row> {
 export function GroupedList<Row extends { id: string }>({
   groups,
   renderRow,
-  placeholder,
   footer,
   onEndReached,
 }: GroupedListProps<Row>): ReactNode {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Cell<Row>>>(null);
+  const refreshControl = useRefreshControl();
   const cells = useMemo(() => groups.flatMap(buildCells), [groups]);
   useScrollToTop(listRef);
   useRowAnimation(listRef);
@@ -80,9 +80,9 @@ export function GroupedList<Row extends { id: string }>({
       keyExtractor={(cell) => cell.key}
       getItemType={(cell) => cell.type}
       renderItem={({ item }) => renderCell(item)}
-      ListEmptyComponent={<View>{placeholder}</View>}
       ListFooterComponent={<View style={styles.footer}>{footer}</View>}
       onEndReached={onEndReached}
+      refreshControl={refreshControl}
       // By default the list follows its first visible row, and so jumps when that row changes group.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

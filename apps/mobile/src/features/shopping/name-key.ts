@@ -1,0 +1,41 @@
+import { foldText } from '../../shared/text';
+import { tokenizeText } from '../foods/tokenize';
+
+/** "goat's" and "cheeses" in "goat's cheeses". Digits and other scripts stay as they are. */
+const LATIN_WORD = /[a-z']+/g;
+/** The gaps in "semi-skimmed milk". */
+const WORD_SEPARATORS = /[\s-]+/g;
+
+export interface NamedRow {
+  name: string;
+}
+
+/** Caches `compute` per row object, so that a change to one row of a long list recomputes only it. */
+export function memoizeByRow<Value>(compute: (name: string) => Value): (row: NamedRow) => Value {
+  const valuesByRow = new WeakMap<NamedRow, Value>();
+  return (row) => {
+    const value = valuesByRow.get(row) ?? compute(row.name);
+    valuesByRow.set(row, value);
+    return value;
+  };
+}
+
+/** Returns a key that is equal for names that differ only in case, accents, plurals or spacing. */
+export const getNameKey = memoizeByRow((name) =>
+  foldText(name)
+    .replace(LATIN_WORD, (word) => tokenizeText(word).join(''))
+    .replace(WORD_SEPARATORS, ''),
+);
+
+export function findByName<Row extends NamedRow>(
+  rows: readonly Row[],
+  target: NamedRow,
+): Row | undefined {
+  const targetKey = getNameKey(target);
+  return rows.find((row) => getNameKey(row) === targetKey);
+}
+
+/** Keeps the first row of each name. */
+export function removeDuplicateNames<Row extends NamedRow>(rows: readonly Row[]): Row[] {
+  return rows.filter((row) => findByName(rows, row) === row);
+}
