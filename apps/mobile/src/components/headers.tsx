@@ -14,34 +14,40 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-interface TabHeaderProps {
+interface TitleHeaderProps {
   title: string;
   subtitle?: string;
   action?: ReactNode;
 }
 
+export function TitleHeader({ title, subtitle, action }: TitleHeaderProps): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View style={styles.title}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
 /** The large title of a tab, with the Offline banner below it. */
-export function TabHeader({ title, subtitle, action }: TabHeaderProps): ReactNode {
+export function TabHeader(props: TitleHeaderProps): ReactNode {
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.title}>
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="caption" color="muted" numberOfLines={2}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {action}
-      </View>
+      <TitleHeader {...props} />
       <OfflineBanner />
     </>
   );
