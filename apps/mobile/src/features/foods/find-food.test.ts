@@ -57,6 +57,9 @@ describe('findFood', () => {
     ['400 g tin of plum tomatoes', 'Tinned tomatoes', 'canned', 'pantry'],
     ['apricots in light syrup', 'Tinned apricots', 'canned', 'pantry'],
     ['dried thyme', 'Dried thyme', 'dry_goods', 'pantry'],
+    ['leftover pizza', 'Leftover pizza', 'other', 'fridge'],
+    ['cooked basmati rice', 'Cooked rice', 'other', 'fridge'],
+    ['homemade tomato soup', 'Homemade tomato soup', 'other', 'fridge'],
     ['Cola 6 cans', 'Cola', 'drinks', 'pantry'],
     ['Salmon, never frozen', 'Salmon', 'fish', 'fridge'],
   ])('stores "%s" according to its form', (text, name, seedKey, location) => {

@@ -1,6 +1,6 @@
 import type { Food } from './food';
+import { findProcessedFood } from './food-form';
 import { findHeadTerm } from './head-term';
-import { findPreservedFood } from './preserved-form';
 import { tokenizeText } from './tokenize';
 
 export interface FoodMatch {
@@ -20,9 +20,9 @@ function computeMatch(text: string): FoodMatch | undefined {
   if (!head) {
     return undefined;
   }
-  const preservedFood = findPreservedFood(head.food, tokens);
-  if (preservedFood) {
-    return { food: preservedFood, term: preservedFood.name };
+  const processedFood = findProcessedFood(head.food, tokens);
+  if (processedFood) {
+    return { food: processedFood, term: processedFood.name };
   }
   return { food: head.food, term: head.kind === 'keyword' ? head.food.name : head.term };
 }

@@ -37,6 +37,5 @@ const styles = StyleSheet.create({
     // Keeps the touch targets of the two buttons apart when they wrap.
     rowGap: spacing.xl,
     padding: spacing.lg,
-    paddingTop: spacing.md,
   },
 });

@@ -10,7 +10,13 @@ const LINE_WIDTHS = ['65%', '45%', '80%'] as const;
 export function RecipeSkeleton(): ReactNode {
   const styles = useStyles();
   return (
-    <View accessible role="progressbar" aria-label="Finding recipes" style={styles.list}>
+    <View
+      accessible
+      tabIndex={0}
+      role="progressbar"
+      aria-label="Finding recipes"
+      style={styles.list}
+    >
       {Array.from({ length: CARD_COUNT }, (_, index) => (
         <RowGroup key={index}>
           <View style={styles.card}>

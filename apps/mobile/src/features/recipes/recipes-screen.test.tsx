@@ -95,7 +95,7 @@ describe('a recipe card', () => {
     await renderRecipes();
 
     expect(screen.getByRole('link', { name: /^Pancakes/ })).toHaveAccessibleName(
-      'Pancakes, 20 min, 6 ingredients, you have 4, uses Strawberries, Whole milk and eggs',
+      'Pancakes, 20 min, 6 ingredients, you have 4, uses Strawberries, Whole milk and Eggs',
     );
   });
 

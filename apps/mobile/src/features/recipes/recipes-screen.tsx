@@ -9,11 +9,11 @@ import { useToday } from '../../shared/use-today';
 import { useItems } from '../inventory/item-queries';
 import { isExpired } from '../inventory/urgency';
 import { FoodChips } from './food-chips';
+import { resolveSelection, type SelectionParams } from './food-selection';
 import { NoFoodPlaceholder, SearchPlaceholder } from './placeholders';
 import { rankRecipes } from './rank-recipes';
 import { RecipeList } from './recipe-list';
 import { useRecipes } from './recipe-queries';
-import { resolveSelection, type SelectionParams } from './food-selection';
 
 /** The selection is a route parameter, so that a link to this tab replaces an earlier choice. */
 function changeSelection(names: string[] | undefined): void {

@@ -3,7 +3,7 @@ import { findHeadTerm } from './head-term';
 import type { SeedKey } from './seed-categories';
 import { tokenizeText } from './tokenize';
 
-interface PreservedForm {
+interface FoodForm {
   adjective: string;
   /** Tested against the text's tokens, joined by spaces. */
   pattern: RegExp;
@@ -15,7 +15,21 @@ interface PreservedForm {
 const DEFAULT_FREEZER_DAYS = 90;
 const THAWED_DAYS = 1;
 
-const PRESERVED_FORMS: PreservedForm[] = [
+/** Cooked food keeps for days, whatever it kept for in its packet. */
+function createCookedForm(adjective: string, sourceSeedKeys: SeedKey[]): FoodForm {
+  return {
+    adjective,
+    pattern: new RegExp(`\\b${adjective}\\b`, 'i'),
+    sourceSeedKeys,
+    getStorage: () => ({
+      seedKey: 'other',
+      location: 'fridge',
+      shelfDays: { fridge: 3, freezer: 30 },
+    }),
+  };
+}
+
+const FOOD_FORMS: FoodForm[] = [
   {
     adjective: 'Frozen',
     // "mango chunks, frozen", but not "never frozen"
@@ -49,9 +63,12 @@ const PRESERVED_FORMS: PreservedForm[] = [
       shelfDays: { pantry: 180, opened: 30 },
     }),
   },
+  createCookedForm('Leftover', ['dry_goods', 'canned', 'frozen', 'produce']),
+  createCookedForm('Cooked', ['dry_goods']),
+  createCookedForm('Homemade', ['canned']),
 ];
 
-function derivePreservedFood(food: Food, form: PreservedForm): Food {
+function applyFoodForm(food: Food, form: FoodForm): Food {
   const storage = form.getStorage(food);
   const genericName = getPlainName(food);
   const listedFood = findHeadTerm(tokenizeText(`${form.adjective} ${genericName}`))?.food;
@@ -62,11 +79,11 @@ function derivePreservedFood(food: Food, form: PreservedForm): Food {
   return { ...food, ...storage, name, genericName, synonyms: [] };
 }
 
-/** Returns the frozen, tinned or dried version of food that tokens describe, if they describe one. */
-export function findPreservedFood(food: Food, tokens: string[]): Food | undefined {
+/** Returns the frozen, tinned, dried or cooked version of food, if tokens describe one. */
+export function findProcessedFood(food: Food, tokens: string[]): Food | undefined {
   const text = tokens.join(' ');
-  const form = PRESERVED_FORMS.find(
+  const form = FOOD_FORMS.find(
     ({ sourceSeedKeys, pattern }) => sourceSeedKeys.includes(food.seedKey) && pattern.test(text),
   );
-  return form && derivePreservedFood(food, form);
+  return form && applyFoodForm(food, form);
 }
