@@ -7,9 +7,9 @@ import pytest
 
 from crisper.modules.notifications.models import NotificationLog, PushToken
 from crisper.modules.notifications.scheduler import purge_expired_rows
+from dev.live_server import API_DIRECTORY
 from tests.factories import get_current_time, load_rows
 from tests.helpers import TIMEOUT_SECONDS, wait_until
-from tests.live_server import API_DIRECTORY
 
 
 @pytest.fixture

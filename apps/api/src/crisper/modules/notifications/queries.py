@@ -127,14 +127,14 @@ def get_logged_item_ids(recipient: Recipient) -> set[UUID | None]:
     return set(db.session.connection().scalars(SELECT_LOGGED_ITEM_IDS, parameters))
 
 
-def log_notification(recipient: Recipient, notification: Notification) -> None:
-    parameters = {
-        "user_id": recipient.user_id,
-        "sent_on": recipient.today,
-        "kind": notification.kind,
-        "item_id": notification.item_id,
-    }
-    db.session.connection().execute(INSERT_LOG, parameters)
+def log_notifications(recipient: Recipient, notifications: Sequence[Notification]) -> None:
+    shared_values = {"user_id": recipient.user_id, "sent_on": recipient.today}
+    rows = [
+        {**shared_values, "kind": notification.kind, "item_id": notification.item_id}
+        for notification in notifications
+    ]
+    if rows:
+        db.session.connection().execute(INSERT_LOG, rows)
 
 
 def record_run(recipient: Recipient) -> None:

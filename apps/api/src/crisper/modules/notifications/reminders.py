@@ -42,22 +42,31 @@ def serve_user(app: Flask, sender: PushSender, user_id: UUID, now: datetime) -> 
 
 def send_reminders(sender: PushSender, recipient: Recipient) -> None:
     """Send and log what is unsent. A failure leaves the rest for the next run."""
-    group = f"reminders-{recipient.today}"
-    for index, notification in enumerate(list_unsent_notifications(recipient)):
+    notifications = list_unsent_notifications(recipient)
+    sent_count = send_until_failure(sender, recipient, notifications)
+    queries.log_notifications(recipient, notifications[:sent_count])
+    if sent_count == len(notifications):
+        queries.record_run(recipient)
+
+
+def send_until_failure(
+    sender: PushSender, recipient: Recipient, notifications: list[Notification]
+) -> int:
+    """Return the number of notifications that were accepted."""
+    for index, notification in enumerate(notifications):
         try:
             sender.send(
                 recipient.user_id,
                 notification.title,
                 notification.body,
                 url=notification.url,
-                group=group,
+                group=f"reminders-{recipient.today}",
                 is_silent=index > 0,
             )
         except Exception as error:  # An operator's sender can raise anything.
             logger.warning("Sending to user_id=%s failed: %r", recipient.user_id, error)
-            return
-        queries.log_notification(recipient, notification)
-    queries.record_run(recipient)
+            return index
+    return len(notifications)
 
 
 def list_unsent_notifications(recipient: Recipient) -> list[Notification]:
@@ -70,4 +79,8 @@ def list_unsent_notifications(recipient: Recipient) -> list[Notification]:
     if recipient.alerts_enabled:
         notifications.extend(messages.build_alerts(items, recipient.today))
     logged_item_ids = queries.get_logged_item_ids(recipient)
-    return [each for each in notifications if each.item_id not in logged_item_ids]
+    return [
+        notification
+        for notification in notifications
+        if notification.item_id not in logged_item_ids
+    ]
