@@ -2,7 +2,7 @@ from crisper.modules.categories.models import SeedKey
 from crisper.modules.products.importer import store_products
 from crisper.modules.products.open_food_facts import ProductRow
 
-# 5099999999994 must stay absent: the preview offers it as an unknown product.
+# 5099999999995 must stay absent: the preview offers it as an unknown product.
 SAMPLE_PRODUCTS = (
     ("5012345678900", "Whole Milk", "Acme", SeedKey.DAIRY),
     ("0036000291452", "Chopped Tomatoes", "Acme", SeedKey.CANNED),
