@@ -3,7 +3,7 @@ import { findProcessedFood } from './food-form';
 import { findHeadTerm } from './head-term';
 import { tokenizeText } from './tokenize';
 
-export interface FoodMatch {
+interface FoodMatch {
   food: Food;
   /** The food's name in the text's own dialect: "Cilantro" where the food is Coriander. */
   term: string;

@@ -1,7 +1,7 @@
 import type { IllustrationName } from './illustration-icons';
 import type { SeedKey } from './seed-categories';
 
-export type FoodLocation = 'fridge' | 'freezer' | 'pantry';
+type FoodLocation = 'fridge' | 'freezer' | 'pantry';
 
 /**
  * Decides which food a text names when it mentions several. In ascending precedence: a flavour

@@ -6,7 +6,7 @@ import { FOOD_TERMS, type FoodTerm } from './food-terms';
 import { tokenizeText } from './tokenize';
 import { isTypoOf } from './typo';
 
-export interface FoodSuggestion {
+interface FoodSuggestion {
   /** The name or synonym that matched the query. */
   name: string;
   food: Food;
