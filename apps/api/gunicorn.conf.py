@@ -2,6 +2,8 @@
 
 import os
 
+from crisper.process_tuning import raise_open_file_limit, tune_memory_management
+
 worker_class = "gevent"
 workers = int(os.environ.get("WEB_CONCURRENCY", "2"))
 # Every open WebSocket counts as a connection.
@@ -14,3 +16,8 @@ keepalive = 75
 access_log_format = '%(h)s "%(m)s %(U)s" %(s)s %(B)s %(M)sms'
 # The socket's default path is shared by every gunicorn that a user runs.
 control_socket_disable = True
+
+
+def post_worker_init(_worker: object) -> None:
+    raise_open_file_limit(2 * worker_connections)
+    tune_memory_management()

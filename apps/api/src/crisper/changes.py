@@ -25,6 +25,7 @@ class Change(BaseModel):
     type: ChangeType
     household_id: UUID
     revision: int = 0
+    # When set, this change announces only that row's deletion.
     deleted_id: UUID | None = None
 
 

@@ -4,7 +4,7 @@ from typing import ParamSpec, TypeVar
 
 import gevent
 
-# Each thread keeps the memory of its largest job: 19 MiB for a password hash.
+# Bounds a worker's peak memory, and the cores that sign-ins can take from other requests.
 MAX_THREAD_COUNT = 2
 
 Parameters = ParamSpec("Parameters")

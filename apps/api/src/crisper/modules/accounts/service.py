@@ -58,6 +58,7 @@ def delete_account(caller: Caller) -> None:
     """Delete the user; foreign keys delete or anonymize every row that references them."""
     if caller.member is not None:
         withdraw_member(caller.member.household_id, caller.user_id)
+        publish_change(Change(type=ChangeType.HOUSEHOLD, household_id=caller.member.household_id))
     user = get_user(caller.user_id, for_update=True)
     db.session.execute(delete(EmailLink).where(EmailLink.email == user.email))
     db.session.delete(user)

@@ -72,7 +72,6 @@ def create_category(write: HouseholdWrite, details: CategoryCreate) -> Category:
     )
     db.session.add(category)
     db.session.flush()
-    write.publish_change(ChangeType.HOUSEHOLD)
     return category
 
 
@@ -86,7 +85,6 @@ def update_category(write: HouseholdWrite, category_id: UUID, changes: CategoryU
         setattr(category, field, value)
     if category.reminder_days != previous_reminder_days:
         reschedule_first_alerts(category, category.reminder_days)
-    write.publish_change(ChangeType.HOUSEHOLD)
     return category
 
 
@@ -105,7 +103,6 @@ def delete_category(write: HouseholdWrite, category_id: UUID) -> None:
     db.session.execute(update_items.where(IS_ACTIVE).values(revision=write.revision))
     db.session.execute(update_items.values(category_id=other.id))
     write.publish_change(ChangeType.ITEMS)
-    write.publish_change(ChangeType.HOUSEHOLD)
 
 
 def require_unused_name(household_id: UUID, name: str, ignored_id: UUID | None = None) -> None:

@@ -51,18 +51,20 @@ def load_events(change: Change) -> list[Event]:
 
 
 def load_item_events(change: Change) -> Iterator[Event]:
+    if change.deleted_id is not None:
+        yield ItemDeletedEvent(id=change.deleted_id, revision=change.revision)
+        return
     for item in ITEM_LIST.validate_json(load_changed_rows(SELECT_CHANGED_ITEMS, change)):
         is_active = item.status is ItemStatus.ACTIVE
         yield ItemChangedEvent(item=item) if is_active else ItemClosedEvent(item=item)
-    if change.deleted_id is not None:
-        yield ItemDeletedEvent(id=change.deleted_id, revision=change.revision)
 
 
 def load_shopping_events(change: Change) -> Iterator[Event]:
-    for entry in ENTRY_LIST.validate_json(load_changed_rows(SELECT_CHANGED_ENTRIES, change)):
-        yield ShoppingChangedEvent(id=entry.id, revision=entry.revision, entry=entry)
     if change.deleted_id is not None:
         yield ShoppingChangedEvent(id=change.deleted_id, revision=change.revision, entry=None)
+        return
+    for entry in ENTRY_LIST.validate_json(load_changed_rows(SELECT_CHANGED_ENTRIES, change)):
+        yield ShoppingChangedEvent(id=entry.id, revision=entry.revision, entry=entry)
 
 
 def load_changed_rows(json_list_query: Select[str], change: Change) -> str:

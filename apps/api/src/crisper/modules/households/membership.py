@@ -44,7 +44,6 @@ def join_household(user_id: UUID, invite_code: str, now: datetime) -> Household:
 def transfer_ownership(write: HouseholdWrite, member_id: UUID) -> Household:
     household = db.session.get_one(Household, write.household_id)
     household.owner_id = get_household_user(write.household_id, member_id).id
-    write.publish_change(ChangeType.HOUSEHOLD)
     return household
 
 
@@ -72,7 +71,6 @@ def withdraw_member(household_id: UUID, user_id: UUID) -> None:
     if household is None:
         return
     other_members = [user for user in household.members if user.id != user_id]
-    publish_change(Change(type=ChangeType.HOUSEHOLD, household_id=household_id))
     if not other_members:
         db.session.delete(household)
         return

@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from crisper.blueprints import Blueprint
+from crisper.changes import ChangeType
 from crisper.database import db
 from crisper.modules.households import membership, service
 from crisper.modules.households.models import Household
@@ -85,5 +86,5 @@ def remove_member(member_id: UUID) -> Household:
 @blueprint.post("/leave")
 @blueprint.output_no_content()
 def leave_household() -> None:
-    membership.leave_household(begin_write(get_member()))
+    membership.leave_household(begin_write(get_member(), ChangeType.HOUSEHOLD))
     db.session.commit()

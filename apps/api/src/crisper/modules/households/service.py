@@ -56,14 +56,12 @@ def update_household(write: HouseholdWrite, changes: HouseholdUpdate) -> Househo
     household = db.session.get_one(Household, write.household_id)
     for field, value in changes.model_dump().items():
         setattr(household, field, value)
-    write.publish_change(ChangeType.HOUSEHOLD)
     return household
 
 
 def regenerate_invite_code(write: HouseholdWrite) -> Household:
     household = db.session.get_one(Household, write.household_id)
     household.invite_code = generate_invite_code()
-    write.publish_change(ChangeType.HOUSEHOLD)
     return household
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 from flask import Response
 
 from crisper.blueprints import Blueprint
+from crisper.changes import ChangeType
 from crisper.modules.items import history, service, splitting
 from crisper.modules.items.models import Item
 from crisper.modules.items.schemas import (
@@ -42,7 +43,7 @@ def list_closed_items(query_data: HistoryQuery) -> tuple[Sequence[Item], dict[st
 
 @blueprint.post("")
 @blueprint.input(ItemCreate)
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.ITEMS)
 @blueprint.output_object(ItemResponse, status_code=201)
 def create_item(write: HouseholdWrite, json_data: ItemCreate) -> Item:
     return service.create_items(write, [json_data])[0]
@@ -50,7 +51,7 @@ def create_item(write: HouseholdWrite, json_data: ItemCreate) -> Item:
 
 @blueprint.post("/batch")
 @blueprint.input(ItemBatchCreate)
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.ITEMS)
 @blueprint.output_list(ItemResponse, status_code=201)
 def create_items(write: HouseholdWrite, json_data: ItemBatchCreate) -> list[Item]:
     return service.create_items(write, json_data.items)
@@ -58,14 +59,14 @@ def create_items(write: HouseholdWrite, json_data: ItemBatchCreate) -> list[Item
 
 @blueprint.patch("/<uuid:item_id>")
 @blueprint.input(ItemUpdate)
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.ITEMS)
 @blueprint.output_object(ItemResponse)
 def update_item(write: HouseholdWrite, item_id: UUID, json_data: ItemUpdate) -> Item:
     return service.update_item(write, item_id, json_data)
 
 
 @blueprint.delete("/<uuid:item_id>")
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.ITEMS)
 @blueprint.output_no_content(headers=RevisionHeaders)
 def delete_item(write: HouseholdWrite, item_id: UUID) -> None:
     service.delete_item(write, item_id)
@@ -73,7 +74,7 @@ def delete_item(write: HouseholdWrite, item_id: UUID) -> None:
 
 @blueprint.post("/<uuid:item_id>/split")
 @blueprint.input(ItemSplit)
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.ITEMS)
 @blueprint.output_list(ItemResponse)
 def split_item(write: HouseholdWrite, item_id: UUID, json_data: ItemSplit) -> list[Item]:
     return splitting.split_item(write, item_id, json_data)
@@ -81,7 +82,7 @@ def split_item(write: HouseholdWrite, item_id: UUID, json_data: ItemSplit) -> li
 
 @blueprint.post("/<uuid:item_id>/merge")
 @blueprint.input(ItemMerge)
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.ITEMS)
 @blueprint.output_list(ItemResponse)
 def merge_item(write: HouseholdWrite, item_id: UUID, json_data: ItemMerge) -> list[Item]:
     return [splitting.merge_item(write, item_id, json_data.part_id)]

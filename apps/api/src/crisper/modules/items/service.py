@@ -47,7 +47,6 @@ def create_items(write: HouseholdWrite, new_items: Sequence[ItemCreate]) -> list
     values = [build_item_values(write, item, categories[item.category_id]) for item in new_items]
     items = insert_missing_rows(write, Item, values)
     enforce_item_limit(write.household_id)
-    write.publish_change(ChangeType.ITEMS)
     return items
 
 
@@ -67,7 +66,6 @@ def build_item_values(
 def update_item(write: HouseholdWrite, item_id: UUID, update: ItemUpdate) -> Item:
     item = get_item(write.household_id, item_id)
     apply_item_changes(write, item, update, write.clamp_timestamp(update.updated_at))
-    write.publish_change(ChangeType.ITEMS)
     return item
 
 

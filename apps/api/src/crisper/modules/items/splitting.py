@@ -29,7 +29,6 @@ def split_item(write: HouseholdWrite, item_id: UUID, split: ItemSplit) -> list[I
     if existing_part := find_item(write.household_id, split.id):
         return [item, existing_part]
 
-    write.publish_change(ChangeType.ITEMS)
     timestamp = write.clamp_timestamp(split.updated_at)
     if split.quantity >= item.quantity:
         apply_item_changes(write, item, split.changes, timestamp)

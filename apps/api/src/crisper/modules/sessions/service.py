@@ -1,10 +1,12 @@
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
+from pydantic import SecretStr
 from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from crisper.changes import Change, ChangeType, publish_change
@@ -13,8 +15,10 @@ from crisper.modules.accounts.models import User
 from crisper.modules.households.models import Household
 from crisper.modules.sessions.caller import Caller, Member, UnauthenticatedError
 from crisper.modules.sessions.models import SESSION_IDLE_TIMEOUT, UserSession
+from crisper.settings import get_settings
 
 SESSION_ID_CLAIM = "sid"
+MAX_CACHED_TOKENS = 4096
 # last_used_at is written at most this often, so most requests only read.
 LAST_USED_RESOLUTION = timedelta(hours=1)
 
@@ -40,6 +44,12 @@ def start_session(user_id: UUID, now: datetime, *, is_from_email_link: bool = Fa
 
 
 def decode_session_id(token: str) -> UUID:
+    return verify_token(token, get_settings().secret_key)
+
+
+@lru_cache(MAX_CACHED_TOKENS)
+def verify_token(token: str, _secret_key: SecretStr) -> UUID:
+    """The result depends only on the arguments: the session row decides expiry and revocation."""
     try:
         return UUID(decode_token(token)[SESSION_ID_CLAIM])
     except (PyJWTError, JWTExtendedException, KeyError) as error:

@@ -3,6 +3,7 @@ from uuid import UUID
 from flask import Response
 
 from crisper.blueprints import Blueprint
+from crisper.changes import ChangeType
 from crisper.modules.sessions.guard import get_member
 from crisper.modules.shopping import service
 from crisper.modules.shopping.models import ShoppingEntry
@@ -27,7 +28,7 @@ def list_entries() -> Response:
 
 @blueprint.post("")
 @blueprint.input(ShoppingEntryCreate)
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.SHOPPING)
 @blueprint.output_object(ShoppingEntryResponse, status_code=201)
 def create_entry(write: HouseholdWrite, json_data: ShoppingEntryCreate) -> ShoppingEntry:
     return service.create_entry(write, json_data)
@@ -35,7 +36,7 @@ def create_entry(write: HouseholdWrite, json_data: ShoppingEntryCreate) -> Shopp
 
 @blueprint.patch("/<uuid:entry_id>")
 @blueprint.input(ShoppingEntryUpdate)
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.SHOPPING)
 @blueprint.output_object(ShoppingEntryResponse)
 def update_entry(
     write: HouseholdWrite, entry_id: UUID, json_data: ShoppingEntryUpdate
@@ -44,7 +45,7 @@ def update_entry(
 
 
 @blueprint.delete("/<uuid:entry_id>")
-@make_idempotent(blueprint)
+@make_idempotent(blueprint, ChangeType.SHOPPING)
 @blueprint.output_no_content(headers=RevisionHeaders)
 def delete_entry(write: HouseholdWrite, entry_id: UUID) -> None:
     service.delete_entry(write, entry_id)

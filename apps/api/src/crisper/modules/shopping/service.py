@@ -41,7 +41,6 @@ def create_entry(write: HouseholdWrite, details: ShoppingEntryCreate) -> Shoppin
     count_entries = select(func.count()).where(ShoppingEntry.household_id == write.household_id)
     if db.session.scalars(count_entries).one() > MAX_ENTRIES:
         raise ConflictError("shopping_limit_reached", f"The limit is {MAX_ENTRIES} entries")
-    write.publish_change(ChangeType.SHOPPING)
     return entry
 
 
@@ -51,7 +50,6 @@ def update_entry(
     entry = get_entry(write.household_id, entry_id)
     changes = update.model_dump(exclude={"updated_at"})
     apply_latest_changes(write, entry, changes, write.clamp_timestamp(update.updated_at))
-    write.publish_change(ChangeType.SHOPPING)
     return entry
 
 

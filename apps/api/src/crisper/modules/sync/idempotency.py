@@ -7,10 +7,12 @@ from typing import NamedTuple
 
 from flask import Response, make_response, request
 from sqlalchemy import bindparam, insert, select
+from sqlalchemy.exc import IntegrityError
 
 from crisper.blueprints import Blueprint
+from crisper.changes import ChangeType
 from crisper.database import db
-from crisper.errors import ForbiddenError
+from crisper.errors import ApiError, ForbiddenError
 from crisper.modules.sessions.guard import get_member
 from crisper.modules.sync.models import IdempotencyRecord
 from crisper.modules.sync.schemas import REVISION_HEADER, WriteHeaders
@@ -31,28 +33,31 @@ class WriteResult(NamedTuple):
 
 
 def make_idempotent(
-    blueprint: Blueprint,
+    blueprint: Blueprint, change_type: ChangeType
 ) -> Callable[[Callable[..., object]], Callable[..., Response]]:
     """Pass a HouseholdWrite to the view as `write`, then commit it with its response.
 
     Place this decorator between input() and output(): it stores the serialized response.
+    A replay runs the view again and is rolled back, which saves every other write a query.
     """
 
     def decorate_view(view: Callable[..., object]) -> Callable[..., Response]:
         @blueprint.input(WriteHeaders, location="headers", arg_name="headers")
         @wraps(view)
         def run_write(headers: WriteHeaders, **arguments: object) -> Response:
-            write = begin_addressed_write(headers)
+            write = begin_addressed_write(headers, change_type)
             key = build_scoped_key(headers.idempotency_key)
-            if key and (stored_result := find_result(write, key)):
+            try:
+                response = make_response(view(write=write, **arguments))
+                body = response.get_data(as_text=True)
+                result = WriteResult(response.status_code, body, write.revision)
+                if key:
+                    store_result(write, key, result)
+            except (ApiError, IntegrityError):
                 db.session.rollback()
-                return build_response(stored_result)
-            response = make_response(view(write=write, **arguments))
-            result = WriteResult(
-                response.status_code, response.get_data(as_text=True), write.revision
-            )
-            if key:
-                store_result(write, key, result)
+                if key and (stored_result := find_result(write, key)):
+                    return build_response(stored_result)
+                raise
             db.session.commit()
             return build_response(result)
 
@@ -61,13 +66,13 @@ def make_idempotent(
     return decorate_view
 
 
-def begin_addressed_write(headers: WriteHeaders) -> HouseholdWrite:
+def begin_addressed_write(headers: WriteHeaders, change_type: ChangeType) -> HouseholdWrite:
     """Refuse a write that was queued for a household that the caller has since left."""
     member = get_member()
     if headers.household_id not in (None, member.household_id):
         message = f"Household-Id={headers.household_id} is not the caller's household"
         raise ForbiddenError("household_mismatch", message)
-    return begin_write(member)
+    return begin_write(member, change_type)
 
 
 def build_scoped_key(client_key: str | None) -> str | None:

@@ -5,7 +5,8 @@ from datetime import datetime
 from functools import cache
 from typing import TypeVar
 
-from sqlalchemy import Executable, select
+from pydantic_core import to_json
+from sqlalchemy import JSON, Executable, Text, bindparam, cast, func, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 
 from crisper.database import db
@@ -28,10 +29,13 @@ def build_creation_values(write: HouseholdWrite, updated_at: datetime | None) ->
 
 
 @cache
-def build_insert_statement(model: type[SyncedRow]) -> Executable:
-    statement = insert(model).on_conflict_do_nothing().returning(model)
-    # Without render_nulls, rows with different null fields are sent as separate statements.
-    return statement.execution_options(render_nulls=True)
+def build_insert_statement(model: type[SyncedRow], column_names: tuple[str, ...]) -> Executable:
+    """Insert the JSON array in the `rows` parameter, so every batch size shares one query plan."""
+    rows = func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"), cast(bindparam("rows", type_=Text), JSON)
+    ).table_valued(*column_names)
+    statement = insert(model).from_select(column_names, select(rows)).on_conflict_do_nothing()
+    return select(model).from_statement(statement.returning(model))
 
 
 def insert_missing_rows(
@@ -39,7 +43,8 @@ def insert_missing_rows(
 ) -> list[Row]:
     """Return a row for each of row_values: the stored one if its id exists, else a new one."""
     row_ids = [values["id"] for values in row_values]
-    inserted_rows = db.session.scalars(build_insert_statement(model), row_values)
+    statement = build_insert_statement(model, tuple(row_values[0]))
+    inserted_rows = db.session.scalars(statement, {"rows": to_json(row_values).decode()})
     rows_by_id: dict[object, Row] = {row.id: row for row in inserted_rows}
     if len(rows_by_id) < len(row_ids):
         query = select(model).where(model.household_id == write.household_id, model.id.in_(row_ids))

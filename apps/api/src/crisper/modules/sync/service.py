@@ -4,20 +4,27 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Text, bindparam, cast, func, select, update
 
-from crisper.changes import Change, ChangeType, publish_change
+from crisper.changes import CHANGE_CHANNEL, Change, ChangeType, publish_change
 from crisper.database import db
 from crisper.errors import ForbiddenError
 from crisper.modules.accounts.models import User
 from crisper.modules.households.models import Household
 from crisper.modules.sessions.caller import HouseholdRequiredError, Member
 
+# A Change as JSON. Publishing it in the statement that takes its revision saves a round trip.
+CHANGE_PAYLOAD = func.json_build_object(
+    *("type", bindparam("change_type", type_=Text)),
+    *("household_id", Household.id),
+    *("revision", Household.revision),
+)
 INCREMENT_REVISION = (
     update(Household)
     .where(Household.id == bindparam("household_id"))
     .values(revision=Household.revision + 1)
     .returning(Household.revision, Household.owner_id)
+    .returning(func.pg_notify(CHANGE_CHANNEL, cast(CHANGE_PAYLOAD, Text)))
 )
 
 
@@ -46,14 +53,14 @@ class HouseholdWrite:
         publish_change(change)
 
 
-def begin_write(member: Member) -> HouseholdWrite:
-    """Lock the household of member and take its next revision."""
-    parameters = {"household_id": member.household_id}
+def begin_write(member: Member, change_type: ChangeType) -> HouseholdWrite:
+    """Lock the household of member, take its next revision and publish it as change_type."""
+    parameters = {"household_id": member.household_id, "change_type": change_type.value}
     # Executing on the session's connection skips the ORM's overhead on this hot path.
     row = db.session.connection().execute(INCREMENT_REVISION, parameters).one_or_none()
     if row is None:
         raise HouseholdRequiredError
-    revision, owner_id = row
+    revision, owner_id, _ = row
     if revision != member.household_revision + 1:
         # Another write committed after authentication, and it may have removed this member.
         verify_membership(member)
@@ -70,7 +77,7 @@ def begin_write(member: Member) -> HouseholdWrite:
 
 
 def begin_owner_write(member: Member) -> HouseholdWrite:
-    write = begin_write(member)
+    write = begin_write(member, ChangeType.HOUSEHOLD)
     if not write.is_owner:
         raise ForbiddenError("owner_required", "Only the household's owner can do this")
     return write
