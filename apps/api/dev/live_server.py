@@ -26,7 +26,11 @@ REQUEST_TIMEOUT_SECONDS = 60
 @dataclass(frozen=True)
 class LiveServer:
     process: psutil.Process
-    address: str
+    port: int
+
+    @property
+    def address(self) -> str:
+        return f"{LOOPBACK_HOST}:{self.port}"
 
     def send_request(
         self, method: str, path: str, json: object = None, headers: Mapping[str, str] | None = None
@@ -101,9 +105,9 @@ def run_live_server(
             stdout=log_file,
             stderr=log_file,
         )
-        address = f"{LOOPBACK_HOST}:{listener.getsockname()[1]}"
+        port = listener.getsockname()[1]
     try:
-        server = LiveServer(psutil.Process(process.pid), address)
+        server = LiveServer(psutil.Process(process.pid), port)
         server.wait_for_workers(worker_count)
         yield server
     finally:

@@ -2,7 +2,10 @@ import time
 from datetime import timedelta
 from uuid import uuid4
 
-from tests.factories import get_category_id, get_current_time
+from sqlalchemy import delete
+
+from crisper.rate_limits import RateLimitCounter
+from tests.factories import Session, get_category_id, get_current_time
 
 TIMEOUT_SECONDS = 30
 LIVE_SERVER_POOL_SIZE = 3
@@ -62,3 +65,8 @@ def wait_until(predicate):
 
 def join_household(client, invite_code):
     return client.post("/household/join", json={"invite_code": invite_code})
+
+
+def reset_rate_limits():
+    with Session.begin() as session:
+        session.execute(delete(RateLimitCounter))

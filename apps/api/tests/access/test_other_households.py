@@ -2,39 +2,21 @@ from uuid import uuid4
 
 import pytest
 
+from tests.access.rows import create_rows
 from tests.access.url_map import ROUTES
 from tests.factories import (
     HouseholdFactory,
     ItemFactory,
-    MediaFactory,
     ShoppingEntryFactory,
-    UserFactory,
-    get_category_id,
 )
 from tests.helpers import build_timestamp, get_error
 
-BARCODE = "05000112637922"
 PRIVATE_NAME = "Private"
 ID_CASES = [(route, name) for route in ROUTES for name in route.find_id_names()]
 # "id" is the client-generated id of a new row; every other name refers to an existing row.
 REFERENCE_CASES = [(route, name) for route, name in ID_CASES if name != "id"]
 CREATE_ROUTES = [route for route, name in ID_CASES if name == "id"]
 READ_ROUTES = [route for route in ROUTES if route.method == "GET" and not route.is_public]
-
-
-def create_rows(household, name):
-    """Return an id in household for each name that a route uses. A new name needs an entry."""
-    values = {"household_id": household.id, "name": name}
-    return {
-        "id": uuid4(),
-        "category_id": get_category_id(household.id),
-        "code": BARCODE,
-        "entry_id": ShoppingEntryFactory(**values).id,
-        "item_id": ItemFactory(**values, quantity=2, barcode=BARCODE).id,
-        "media_id": MediaFactory(household_id=household.id).id,
-        "member_id": UserFactory(household_id=household.id, display_name=name).id,
-        "part_id": ItemFactory(**values, status="discarded").id,
-    }
 
 
 def send_request(client, route, ids):

@@ -33,11 +33,24 @@ class Route:
     def build_path(self, values):
         return self.path.format_map(values)
 
+    @property
+    def operation(self):
+        return DOCUMENT["paths"].get(self.path, {}).get(self.method.lower(), {})
+
+    def list_body_fields(self):
+        content = self.operation.get("requestBody", {}).get("content", {})
+        if "application/json" not in content:
+            return []
+        return list(resolve_reference(content["application/json"]["schema"])["properties"])
+
     def find_id_names(self):
         """Return the name of every UUID in the path or, at any depth, in the request body."""
-        operation = DOCUMENT["paths"].get(self.path, {}).get(self.method.lower(), {})
         path_names = re.findall(r"<uuid:(\w+)>", self.rule.rule)
-        return path_names + list(find_uuid_properties(operation.get("requestBody")))
+        return path_names + list(find_uuid_properties(self.operation.get("requestBody")))
+
+
+def resolve_reference(node):
+    return DOCUMENT["components"]["schemas"][node["$ref"].rpartition("/")[2]]
 
 
 def find_uuid_properties(node, name=None):
@@ -47,7 +60,7 @@ def find_uuid_properties(node, name=None):
     if not isinstance(node, dict):
         return
     if "$ref" in node:
-        node = DOCUMENT["components"]["schemas"][node["$ref"].rpartition("/")[2]]
+        node = resolve_reference(node)
     if node.get("format") == "uuid":
         yield name
     for property_name, child in node.get("properties", {}).items():
