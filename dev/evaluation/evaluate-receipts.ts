@@ -1,9 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-
 import { distance } from 'fastest-levenshtein';
 import { z } from 'zod';
-
 import {
   parseReceipt,
   type ReceiptCandidate,

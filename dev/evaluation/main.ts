@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-
 import { evaluateCategories } from './evaluate-categories';
 import { evaluateDateLabels } from './evaluate-date-labels';
 import { evaluateReceipts } from './evaluate-receipts';

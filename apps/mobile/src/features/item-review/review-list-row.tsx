@@ -67,7 +67,7 @@ export const ReviewListRow = memo(function ReviewListRow({
         aria-label={draft.name}
         aria-checked={row.isSelected}
         onPress={toggleRow}
-        style={styles.checkbox}
+        style={[styles.checkbox, isNarrow && styles.stackedCheckbox]}
       >
         <CheckMark isChecked={row.isSelected} />
       </Touchable>
@@ -75,7 +75,7 @@ export const ReviewListRow = memo(function ReviewListRow({
         <Touchable
           aria-label={`Edit ${title}, ${categoryName}`}
           onPress={editRow}
-          style={styles.summary}
+          style={[styles.summary, isNarrow && styles.stackedSummary]}
         >
           <ItemIllustration item={draft} />
           <View style={styles.texts}>
@@ -87,13 +87,15 @@ export const ReviewListRow = memo(function ReviewListRow({
             </Text>
           </View>
         </Touchable>
-        <View style={isNarrow && styles.stackedChip}>
-          <ExpiryChip
-            item={draft}
-            today={context.today}
-            onChange={(date) => onChange(changeRowValues(row, { expiry_date: date }))}
-          />
-        </View>
+        {(row.isFood || row.isSelected) && (
+          <View style={isNarrow && styles.stackedChip}>
+            <ExpiryChip
+              item={draft}
+              today={context.today}
+              onChange={(date) => onChange(changeRowValues(row, { expiry_date: date }))}
+            />
+          </View>
+        )}
       </View>
     </View>
   );
@@ -120,5 +122,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   texts: { flex: 1 },
+  stackedCheckbox: { justifyContent: 'flex-start', paddingTop: spacing.lg },
+  stackedSummary: { alignItems: 'flex-start', paddingBottom: spacing.sm },
   stackedChip: { alignSelf: 'flex-start', marginLeft: sizes.illustration + spacing.md },
 });

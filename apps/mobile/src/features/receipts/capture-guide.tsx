@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
-import { sizes, spacing, useTheme } from '../../shared/theme';
+import { lightTheme, sizes, spacing, useTheme } from '../../shared/theme';
 import { Illustration } from '../foods/illustration';
 
 const DRAWING_WIDTH = 148;
@@ -12,22 +12,24 @@ const PAPER_PATH =
   'M30 16h88a6 6 0 0 1 6 6v146l-10-7-10 7-10-7-10 7-10-7-10 7-10-7-10 7-10-7-10 7V22a6 6 0 0 1 6-6z';
 const CORNERS_PATH =
   'M2 30V14A12 12 0 0 1 14 2h16M118 2h16a12 12 0 0 1 12 12v16M146 154v16a12 12 0 0 1-12 12h-16M30 182H14a12 12 0 0 1-12-12v-16';
+/** Paper is white in both colour schemes. */
+const PAPER_COLORS = lightTheme.colors;
 const NAME_WIDTHS = [46, 34, 52, 28, 42];
 
 function ReceiptDrawing(): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg width={DRAWING_WIDTH} height={DRAWING_HEIGHT}>
-      <Path d={PAPER_PATH} fill={colors.surface} />
-      <Rect x={52} y={30} width={44} height={7} rx={3.5} fill={colors.onSurfaceVariant} />
+      <Path d={PAPER_PATH} fill={PAPER_COLORS.surface} />
+      <Rect x={52} y={30} width={44} height={7} rx={3.5} fill={PAPER_COLORS.onSurfaceVariant} />
       {NAME_WIDTHS.map((nameWidth, index) => (
-        <G key={nameWidth} fill={colors.grey.accent} opacity={0.6}>
+        <G key={nameWidth} fill={PAPER_COLORS.grey.accent} opacity={0.6}>
           <Rect x={36} y={52 + index * 16} width={nameWidth} height={5} rx={2.5} />
           <Rect x={98} y={52 + index * 16} width={14} height={5} rx={2.5} />
         </G>
       ))}
-      <Rect x={36} y={138} width={26} height={7} rx={3.5} fill={colors.primary} />
-      <Rect x={92} y={138} width={20} height={7} rx={3.5} fill={colors.primary} />
+      <Rect x={36} y={138} width={26} height={7} rx={3.5} fill={PAPER_COLORS.primary} />
+      <Rect x={92} y={138} width={20} height={7} rx={3.5} fill={PAPER_COLORS.primary} />
       <Path
         d={CORNERS_PATH}
         fill="none"

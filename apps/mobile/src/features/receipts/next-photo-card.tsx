@@ -26,7 +26,7 @@ export function NextPhotoCard({
       <View>
         <Text variant="name">Long receipt?</Text>
         <Text variant="caption" color="muted">
-          Add the next part. Lines in both photos only count once.
+          Add the next part. Any overlap counts once.
         </Text>
       </View>
       {status !== 'idle' && (

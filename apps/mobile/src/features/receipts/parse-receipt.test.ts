@@ -104,6 +104,12 @@ describe('purchase rows', () => {
     ]);
   });
 
+  it('skips unreadable text above a weight row', () => {
+    const candidates = parseRows('MILK 1.45', 'GINGER', 'XQZW', '0.500 kg @ 2.00/kg 1.00');
+
+    expect(candidates).toMatchObject([{ name: 'Milk' }, { name: 'Ginger', price: 1 }]);
+  });
+
   it('joins a name that wraps onto a second line', () => {
     const candidates = parseRows(
       '1 Outdoor Bred Cumberland Pork £3.00',

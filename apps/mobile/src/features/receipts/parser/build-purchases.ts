@@ -65,6 +65,13 @@ function hasPrice(block: RowBlock): boolean {
   );
 }
 
+/** Example: a name's translation, printed between the name and its weight row. */
+function isTextAbovePrice(block: RowBlock, previous: RowBlock): boolean {
+  const { isKnownProduct, hasAmountCell, hasItemCode } = block.nameRow;
+  if (isKnownProduct || hasAmountCell || hasItemCode) return false;
+  return hasPrice(block) && previous.nameRow.isKnownProduct && !hasPrice(previous);
+}
+
 /** Joins the second line of a wrapped name to the first, and drops other text without a price. */
 function resolveUnpricedBlocks(blocks: RowBlock[]): RowBlock[] {
   const wrapWidth = Math.max(
@@ -81,6 +88,8 @@ function resolveUnpricedBlocks(blocks: RowBlock[]): RowBlock[] {
     if (isWrapped && isKnownProduct && !hasPrice(block) && hasPrice(previous)) {
       const joinedDescription = `${previous.nameRow.description} ${description}`;
       previous.nameRow = { ...previous.nameRow, description: joinedDescription };
+      previous.followingRows.push(...block.followingRows);
+    } else if (previous && isTextAbovePrice(block, previous)) {
       previous.followingRows.push(...block.followingRows);
     } else if (hasPrice(block) || isKnownProduct || hasItemCode || isPriceColumnMissing) {
       resolvedBlocks.push(block);

@@ -1,5 +1,4 @@
 import { distance } from 'fastest-levenshtein';
-
 import { ADDRESS_WORDS, DEPARTMENT_HEADINGS, ROW_KEYWORDS } from '../data/row-keywords';
 import { namesProduct, type Department } from './classify-food';
 import { expandAbbreviations } from './clean-name';
@@ -33,6 +32,8 @@ const ADDRESS_PATTERN = createPhrasePattern(ADDRESS_WORDS);
 const HEADING_FILLER_PATTERN = /^(?:\s|and|dept|department)*$/;
 /** Example: the words of `1.2 lbs NET @ EUR 0.89 each` */
 const PRICING_WORD_PATTERN = /\b(?:[a-z]{1,2}|lbs|net|each|for|per|now|euro?|gbp|usd)\b/g;
+/** Example: `T0TAL` */
+const MISREAD_O_PATTERN = /([a-z])0([a-z])/gi;
 /** Examples: `7UP`, `V8`, `A&W` */
 const SHORT_NAME_PATTERN = /^(?:7 ?UP|[A-Z]\d[A-Z]?|[A-Z]&[A-Z]S?)\b/;
 
@@ -46,15 +47,16 @@ function correctKeyword(word: string): string {
   return keyword ?? word;
 }
 
-/** A one-word keyword beside a product is part of its name: `COLGATE TOTAL`. */
-function findKeywordKind(words: string[]): KeywordKind | undefined {
-  // Double-width print is recognised with spaces inside the word: "TO TAL".
+/** Double-width print is recognised with spaces inside the word: `to tal`. */
+function correctKeywords(words: string[]): string {
   const joinedWord = correctKeyword(words.join(''));
-  const text =
-    KEYWORD_WORDS.includes(joinedWord) &&
-    !words.some((word) => word.length > 3 && isKnownWord(word))
-      ? joinedWord
-      : words.map(correctKeyword).join(' ');
+  const hasWholeWord = words.some((word) => word.length > 3 && isKnownWord(word));
+  if (KEYWORD_WORDS.includes(joinedWord) && !hasWholeWord) return joinedWord;
+  return words.map(correctKeyword).join(' ');
+}
+
+/** A one-word keyword beside a product is part of its name: `colgate total`. */
+function findKeywordKind(text: string): KeywordKind | undefined {
   return KEYWORD_PATTERNS.find(({ kind, pattern }) => {
     const keywords = text.match(pattern);
     if (!keywords) return false;
@@ -80,20 +82,17 @@ function hasName(row: ReceiptRow, text: string): boolean {
 }
 
 export function classifyRow(row: ReceiptRow): ClassifiedRow {
-  const words = splitWords(row.description.replace(/([a-z])0([a-z])/gi, '$1o$2'));
-  const text = words.join(' ');
-  const keywordKind = findKeywordKind(words);
+  const text = correctKeywords(splitWords(row.description.replace(MISREAD_O_PATTERN, '$1o$2')));
+  const keywordKind = findKeywordKind(text);
+  if (row.isNegative && keywordKind !== 'void' && keywordKind !== 'total')
+    return { ...row, kind: 'discount' };
   if (keywordKind) return { ...row, kind: keywordKind };
-  if (row.isNegative) return { ...row, kind: 'discount' };
 
   const isKnownProduct =
     text.search(ADDRESS_PATTERN) < 0 && namesProduct(expandAbbreviations(row.description));
   if (!isKnownProduct && !hasName(row, text)) return { ...row, kind: 'priceDetail' };
 
-  const department =
-    row.amount === null && !row.hasItemCode
-      ? findDepartment(words.map(correctKeyword).join(' '))
-      : undefined;
+  const department = row.amount === null && !row.hasItemCode ? findDepartment(text) : undefined;
   if (department) return { ...row, kind: 'heading', department };
   return { ...row, kind: 'name', isKnownProduct };
 }

@@ -1,5 +1,4 @@
 import { distance } from 'fastest-levenshtein';
-
 import categoryCues from '../../foods/data/category-cues.json';
 import nonFoodTerms from '../../foods/data/non-food-terms.json';
 import { FOOD_TERMS } from '../../foods/food-terms';
