@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { lightTheme, sizes, spacing, useTheme } from '../../shared/theme';
@@ -12,31 +12,24 @@ const PAPER_PATH =
   'M30 16h88a6 6 0 0 1 6 6v146l-10-7-10 7-10-7-10 7-10-7-10 7-10-7-10 7-10-7-10 7V22a6 6 0 0 1 6-6z';
 const CORNERS_PATH =
   'M2 30V14A12 12 0 0 1 14 2h16M118 2h16a12 12 0 0 1 12 12v16M146 154v16a12 12 0 0 1-12 12h-16M30 182H14a12 12 0 0 1-12-12v-16';
+const SHOP_NAME_PATH = 'M55 34h38';
+const ROWS_PATH =
+  'M39 55h41m20 0h9M39 71h29m32 0h9M39 87h47m14 0h9M39 103h23m38 0h9M39 119h37m24 0h9';
+const TOTAL_PATH = 'M40 141h19m36 0h13';
 /** Paper is white in both colour schemes. */
 const PAPER_COLORS = lightTheme.colors;
-const NAME_WIDTHS = [46, 34, 52, 28, 42];
 
 function ReceiptDrawing(): ReactNode {
   const { colors } = useTheme();
   return (
     <Svg width={DRAWING_WIDTH} height={DRAWING_HEIGHT}>
       <Path d={PAPER_PATH} fill={PAPER_COLORS.surface} />
-      <Rect x={52} y={30} width={44} height={7} rx={3.5} fill={PAPER_COLORS.onSurfaceVariant} />
-      {NAME_WIDTHS.map((nameWidth, index) => (
-        <G key={nameWidth} fill={PAPER_COLORS.grey.accent} opacity={0.6}>
-          <Rect x={36} y={52 + index * 16} width={nameWidth} height={5} rx={2.5} />
-          <Rect x={98} y={52 + index * 16} width={14} height={5} rx={2.5} />
-        </G>
-      ))}
-      <Rect x={36} y={138} width={26} height={7} rx={3.5} fill={PAPER_COLORS.primary} />
-      <Rect x={92} y={138} width={20} height={7} rx={3.5} fill={PAPER_COLORS.primary} />
-      <Path
-        d={CORNERS_PATH}
-        fill="none"
-        stroke={colors.primary}
-        strokeWidth={4}
-        strokeLinecap="round"
-      />
+      <G fill="none" strokeLinecap="round">
+        <Path d={SHOP_NAME_PATH} stroke={PAPER_COLORS.onSurfaceVariant} strokeWidth={7} />
+        <Path d={ROWS_PATH} stroke={PAPER_COLORS.outlineVariant} strokeWidth={5} />
+        <Path d={TOTAL_PATH} stroke={PAPER_COLORS.primary} strokeWidth={7} />
+        <Path d={CORNERS_PATH} stroke={colors.primary} strokeWidth={4} />
+      </G>
     </Svg>
   );
 }
