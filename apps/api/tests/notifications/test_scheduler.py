@@ -4,7 +4,6 @@ import sys
 from datetime import datetime, timedelta
 
 import pytest
-from tests.live_server import API_DIRECTORY
 
 from crisper.modules.notifications.models import NotificationLog, PushToken
 from crisper.modules.notifications.scheduler import purge_expired_rows

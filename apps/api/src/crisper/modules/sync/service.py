@@ -19,12 +19,12 @@ CHANGE_PAYLOAD = func.json_build_object(
     *("household_id", Household.id),
     *("revision", Household.revision),
 )
+NOTIFY_CALL = func.pg_notify(CHANGE_CHANNEL, cast(CHANGE_PAYLOAD, Text))
 INCREMENT_REVISION = (
     update(Household)
     .where(Household.id == bindparam("household_id"))
     .values(revision=Household.revision + 1)
-    .returning(Household.revision, Household.owner_id)
-    .returning(func.pg_notify(CHANGE_CHANNEL, cast(CHANGE_PAYLOAD, Text)))
+    .returning(Household.revision, Household.owner_id, NOTIFY_CALL)
 )
 
 
