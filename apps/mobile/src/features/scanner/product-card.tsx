@@ -40,8 +40,10 @@ export function ProductCard({ scan }: { scan: ScanResult }): ReactNode {
     return (
       <RowGroup>
         <ListRow
-          title={printedNumber}
-          description={`${scan.lookup.status === 'notFound' ? 'New to us. ' : ''}Name it once and we'll remember it.`}
+          title={
+            scan.lookup.status === 'notFound' ? 'This one is new to us' : 'Name this one yourself'
+          }
+          description={`${printedNumber} · we'll remember it`}
           leading={
             <Tile tone="brand">
               <Barcode size={sizes.icon} color={colors.primary} />
