@@ -17,7 +17,7 @@ export function PermissionBanner(): ReactNode {
         tone="blue"
         icon={BellRing}
         title="One step to go"
-        message="Reminders can't reach this phone until you allow them."
+        message="Reminders can't reach this phone yet."
         action={<TextButton label="Allow notifications" onPress={requestPermission} />}
       />
     );

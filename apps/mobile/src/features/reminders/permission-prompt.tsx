@@ -3,32 +3,44 @@ import { useSegments } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '../../components/button';
-import { MascotCard } from '../../components/mascot-card';
 import { Sheet } from '../../components/sheet';
+import { Text } from '../../components/text';
+import { Tile } from '../../components/tile';
+import type { Item } from '../../services/api/types';
 import type { Write } from '../../services/sync/write';
 import { useWriteQueue } from '../../services/sync/write-queue';
+import { sizes } from '../../shared/theme';
 import { useMembership } from '../household/membership-context';
+import { ItemIllustration } from '../inventory/item-illustration';
 import { formatDigestTime } from './digest-time';
+import { NotificationPreview } from './notification-preview';
 import { useNotificationPermission, useRequestNotificationPermission } from './permission-queries';
 
 // Stored per phone, like the permission itself.
 const ANSWERED_STORAGE_KEY = 'crisper.notification-prompt-answered';
 
-function isAddingDatedItem({ inserts = [] }: Write): boolean {
+function findNewDatedItem(writes: Write[]): Item | undefined {
+  const items = writes.flatMap(({ inserts = [] }) => inserts).filter((row) => 'expiry_date' in row);
   // A split or a restore also inserts a row, but one that already has a revision.
-  return inserts.some((row) => row.revision === 0 && 'expiry_date' in row && row.expiry_date);
+  return items.find((item) => item.revision === 0 && item.expiry_date !== null);
 }
 
-function PermissionSheet({ onClose }: { onClose: () => void }): ReactNode {
+function PermissionSheet({ item, onClose }: { item: Item; onClose: () => void }): ReactNode {
   const { profile } = useMembership();
   const { mutate: requestPermission, isPending } = useRequestNotificationPermission();
   return (
     <Sheet title="Want a nudge in time?" onClose={onClose}>
-      <MascotCard
-        mood="happy"
-        tone="brand"
-        title="We'll watch the dates for you"
-        message={`Allow notifications, and at ${formatDigestTime(profile.digest_time)} we'll tell you if anything needs using.`}
+      <Text color="muted">With notifications on, we can tell you before your food goes off.</Text>
+      <NotificationPreview
+        heading="Like this"
+        schedule={formatDigestTime(profile.digest_time)}
+        icon={
+          <Tile tone="orange">
+            <ItemIllustration item={item} size={sizes.illustration} />
+          </Tile>
+        }
+        title={item.name}
+        body={`Expires tomorrow. Have a look in the ${item.location}.`}
       />
       <Button
         label="Allow notifications"
@@ -45,21 +57,24 @@ function PermissionSheet({ onClose }: { onClose: () => void }): ReactNode {
 export function PermissionPrompt(): ReactNode {
   const permission = useNotificationPermission();
   const segments: string[] = useSegments();
-  const [isDue, setIsDue] = useState(false);
+  const [addedItem, setAddedItem] = useState<Item | null>(null);
 
   useEffect(() => {
     if (permission !== 'undetermined') return;
     return useWriteQueue.subscribe(({ writes }, previousState) => {
-      if (!writes.slice(previousState.writes.length).some(isAddingDatedItem)) return;
-      void AsyncStorage.getItem(ANSWERED_STORAGE_KEY).then((value) => setIsDue(value === null));
+      const item = findNewDatedItem(writes.slice(previousState.writes.length));
+      if (!item) return;
+      void AsyncStorage.getItem(ANSWERED_STORAGE_KEY).then((answer) => {
+        if (answer === null) setAddedItem(item);
+      });
     });
   }, [permission]);
 
   function closePrompt(): void {
-    setIsDue(false);
+    setAddedItem(null);
     void AsyncStorage.setItem(ANSWERED_STORAGE_KEY, 'true');
   }
 
-  const isOpen = isDue && permission === 'undetermined' && segments.includes('(tabs)');
-  return isOpen && <PermissionSheet onClose={closePrompt} />;
+  if (!addedItem || permission !== 'undetermined' || !segments.includes('(tabs)')) return null;
+  return <PermissionSheet item={addedItem} onClose={closePrompt} />;
 }

@@ -77,7 +77,7 @@ describe('digest preview', () => {
   test('it says when there is nothing to send', async () => {
     await renderApp({ url, items: [buildItem({ daysLeft: 4 })] });
 
-    expect(screen.getByText('No digest today')).toBeOnTheScreen();
+    expect(screen.getByText("Nothing for today's digest")).toBeOnTheScreen();
   });
 });
 

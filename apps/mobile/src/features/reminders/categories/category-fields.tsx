@@ -48,7 +48,7 @@ export function CategoryFields({ control, category }: CategoryFieldsProps): Reac
         control={control}
         name="name"
         label="Name"
-        placeholder="Snacks, herbs, leftovers…"
+        placeholder="Such as Snacks"
         autoFocus={!category}
         autoComplete="off"
         returnKeyType="done"

@@ -93,7 +93,7 @@ export function CategoryTable(): ReactNode {
 const styles = StyleSheet.create({
   row: {
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + spacing.xxs,
   },
   sideBySideRow: { flexDirection: 'row', alignItems: 'center' },
@@ -105,7 +105,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.xs,
     borderRadius: radius.chip,
   },
   texts: { flex: 1 },

@@ -9,6 +9,9 @@ import { formatCount } from '../../../shared/text';
 import { createThemedStyles, radius, spacing } from '../../../shared/theme';
 import { MAX_REMINDER_DAYS, setReminderDays } from './reminder-days';
 
+/** Fits "30 days", so that the buttons do not move as the value changes. */
+const VALUE_MIN_WIDTH = 54;
+
 /** Returns "On the day" or "3 days before". */
 export function describeReminderDays(reminderDays: number): string {
   return reminderDays === 0 ? 'On the day' : `${formatCount(reminderDays, 'day')} before`;
@@ -32,9 +35,12 @@ export function ReminderDaysStepper({ category }: { category: Category }): React
         isDisabled={reminderDays <= 0}
         onPress={() => changeDays(reminderDays - 1)}
       />
-      <Text variant="name" isCentered style={styles.value}>
-        {reminderDays}
-      </Text>
+      <View accessible style={styles.value}>
+        <Text variant="label">{formatCount(reminderDays, 'day')}</Text>
+        <Text variant="tab" color="muted">
+          before
+        </Text>
+      </View>
       <IconButton
         icon={Plus}
         label={`More days for ${category.name}`}
@@ -54,5 +60,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.surfaceVariant,
   },
-  value: { minWidth: spacing.xl, fontVariant: ['tabular-nums'] },
+  value: { minWidth: VALUE_MIN_WIDTH, alignItems: 'center', paddingVertical: spacing.xs },
 }));
