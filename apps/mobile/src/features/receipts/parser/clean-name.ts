@@ -1,11 +1,10 @@
 import { capitalizeText, foldText } from '../../../shared/text';
 import { findFood, matchFood } from '../../foods/find-food';
-import { ABBREVIATIONS } from '../data/abbreviations';
 import { DESCRIPTOR_WORDS, OWN_LABELS } from '../data/name-words';
-import { findWord, guessWord, isKnownWord } from './expand-word';
+import { EXPANSIONS, findWord, guessWord, isKnownWord } from './expand-word';
 import { createPhrasePattern, splitWords } from './phrases';
 
-const ABBREVIATION_PATTERN = createPhrasePattern(Object.keys(ABBREVIATIONS));
+const ABBREVIATION_PATTERN = createPhrasePattern([...EXPANSIONS.keys()]);
 const DESCRIPTOR_PATTERN = createPhrasePattern(DESCRIPTOR_WORDS);
 const OWN_LABEL_PATTERN = new RegExp(`^(?:${createPhrasePattern(OWN_LABELS).source} )+`);
 /** Examples: `450g`, `24x93ml`, `5% fat`, and the misread `21b` and `1sogram` */
@@ -27,7 +26,7 @@ export function expandAbbreviations(description: string): string {
   return splitWords(text.replace(DAMAGED_WORD_PATTERN, repairDamagedWord))
     .join(' ')
     .replace(OWN_LABEL_PATTERN, '')
-    .replace(ABBREVIATION_PATTERN, (abbreviation) => ABBREVIATIONS[abbreviation] ?? abbreviation);
+    .replace(ABBREVIATION_PATTERN, (abbreviation) => EXPANSIONS.get(abbreviation) ?? abbreviation);
 }
 
 /** Also guesses the words that were cut short, lost their vowels or were misread. */

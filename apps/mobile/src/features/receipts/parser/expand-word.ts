@@ -3,7 +3,7 @@ import categoryCues from '../../foods/data/category-cues.json';
 import nonFoodTerms from '../../foods/data/non-food-terms.json';
 import { FOOD_TERMS } from '../../foods/food-terms';
 import { tokenizeText } from '../../foods/tokenize';
-import { ABBREVIATIONS } from '../data/abbreviations';
+import abbreviations from '../data/abbreviations.json';
 import { DESCRIPTOR_WORDS, GENERAL_WORDS, OWN_LABELS } from '../data/name-words';
 import { splitWords } from './phrases';
 
@@ -18,7 +18,9 @@ const MIN_TRUNCATED_LENGTH = 4;
 /** Shorter words are too often one edit from an unrelated food: `reach`, `clover`. */
 const MIN_MISSPELT_LENGTH = 7;
 const LOOKALIKE_LETTERS = ['hmnw', 'iltj', 'odq', 'ef', 'cg', 'uvy'];
-const EXPANSIONS = new Map(Object.entries(ABBREVIATIONS));
+
+/** Till abbreviations. A key of two words also matches when a slash joins them: `S/BERRY`. */
+export const EXPANSIONS = new Map(Object.entries(abbreviations));
 
 // Built on first use, to keep it out of start-up.
 let vocabulary: Vocabulary | undefined;
