@@ -23,7 +23,7 @@ export function getCardNames(): string[] {
     .map((card) => String(card.props.accessibilityLabel).replace(/,.*/, ''));
 }
 
-export function getCard(itemName: string) {
+function getCard(itemName: string) {
   return screen.getByLabelText(new RegExp(`^${itemName}, `));
 }
 

@@ -136,7 +136,7 @@ export interface Theme {
 }
 
 export const lightTheme: Theme = { colors: lightColors, isDark: false };
-export const darkTheme: Theme = { colors: darkColors, isDark: true };
+const darkTheme: Theme = { colors: darkColors, isDark: true };
 
 export function useTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;

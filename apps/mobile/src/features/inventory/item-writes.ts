@@ -15,7 +15,7 @@ import { roundQuantity } from './quantity';
 
 export const MAX_BATCH_SIZE = 200;
 
-export const ITEM_DEFAULTS = {
+const ITEM_DEFAULTS = {
   brand: null,
   barcode: null,
   image_url: null,

@@ -71,7 +71,7 @@ export const itemFormSchema = z.object({
 });
 
 type ItemFormInput = z.input<typeof itemFormSchema>;
-export type ItemFormOutput = z.output<typeof itemFormSchema>;
+type ItemFormOutput = z.output<typeof itemFormSchema>;
 export type ItemFormControl = Control<ItemFormInput, unknown, ItemFormOutput>;
 
 export function toFormInput(prefill: Partial<ItemDraft>): ItemFormInput {
