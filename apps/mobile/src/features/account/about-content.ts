@@ -37,28 +37,28 @@ export const STORED_DATA = [
 export const CREDITS = [
   {
     title: 'Open Food Facts',
-    description: 'Product names, brands and photos (CC BY-SA 3.0), by its contributors',
+    description: 'Product names, brands and photos from its contributors. Photos are CC BY-SA 3.0.',
     url: 'https://openfoodfacts.org',
   },
   {
     title: 'Open Database License',
-    description: 'The licence of the Open Food Facts data',
+    description: 'Open Food Facts data is available under it.',
     url: 'https://opendatacommons.org/licenses/odbl/1-0/',
   },
   {
     title: 'USDA FoodKeeper',
-    description: 'Storage times behind suggested dates · public domain',
+    description: 'The storage times behind suggested dates. Public domain.',
     url: 'https://www.foodsafety.gov/keep-food-safe/foodkeeper-app',
   },
   {
     title: 'Fluent Emoji',
-    description: 'Food pictures by Microsoft · MIT licence',
+    description: 'Food pictures by Microsoft. MIT licence.',
     url: 'https://github.com/microsoft/fluentui-emoji',
   },
-  { title: 'Lucide', description: 'Icons · ISC licence', url: 'https://lucide.dev' },
+  { title: 'Lucide', description: 'Icons. ISC licence.', url: 'https://lucide.dev' },
   {
     title: 'Pretendard',
-    description: 'Typeface by Kil Hyung-jin · SIL Open Font License',
+    description: 'Typeface by Kil Hyung-jin. SIL Open Font License 1.1.',
     url: 'https://github.com/orioncactus/pretendard',
   },
 ];

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -27,6 +28,7 @@ const passwordChangeSchema = firstPasswordSchema.extend({
 });
 
 export function ChangePasswordScreen({ profile }: { profile: Profile }): ReactNode {
+  const navigation = useNavigation();
   const form = useForm({
     resolver: zodResolver(profile.has_password ? passwordChangeSchema : firstPasswordSchema),
     defaultValues: { current_password: '', new_password: '' },
@@ -36,7 +38,8 @@ export function ChangePasswordScreen({ profile }: { profile: Profile }): ReactNo
     async (update) => {
       await savePassword(profile.id, update);
       showToast('Password saved');
-      navigateBack();
+      // The user may have gone back during the request.
+      if (navigation.isFocused()) navigateBack();
     },
     { current_password_incorrect: 'current_password' },
   );

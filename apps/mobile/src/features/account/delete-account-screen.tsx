@@ -78,7 +78,7 @@ export function DeleteAccountScreen({ profile }: { profile: Profile }): ReactNod
       <RowGroup>
         <ListRow
           title="Your account is deleted"
-          description={`Your name, password, settings and ${profile.email} are removed straight away.`}
+          description={`We remove ${profile.email}, with your name, password and settings.`}
           leading={<IconCircle icon={User} tone="red" />}
         />
         {profile.household_id !== null && (

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useAdapters } from '../../adapters/adapters-context';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
@@ -27,7 +28,16 @@ function SignedInPrompt({ onRedeem }: { onRedeem: () => void }): ReactNode {
       message={`This phone is using ${email}. If the link was sent to a different address, it will switch you to that account.`}
     >
       <Button label="Use this link" onPress={onRedeem} />
-      <Button label="Stay as I am" variant="tonal" onPress={navigateHome} />
+      <Button label="Stay signed in" variant="tonal" onPress={navigateHome} />
+    </EmptyState>
+  );
+}
+
+function LinkProgress(): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <EmptyState mood="happy" title="Signing you in" message="This only takes a moment.">
+      {!isMotionReduced && <ActivityIndicator aria-label="Loading" />}
     </EmptyState>
   );
 }
@@ -72,11 +82,7 @@ export function EmailLinkScreen({ linkToken }: { linkToken: string }): ReactNode
   function renderContent(): ReactNode {
     if (error) return <LinkFailure error={error} onRetry={redeemLink} />;
     if (status === 'idle' && isSignedIn) return <SignedInPrompt onRedeem={redeemLink} />;
-    return (
-      <EmptyState mood="happy" title="Signing you in" message="This only takes a moment.">
-        <ActivityIndicator aria-label="Loading" />
-      </EmptyState>
-    );
+    return <LinkProgress />;
   }
 
   return (

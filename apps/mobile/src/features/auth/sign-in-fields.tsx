@@ -1,21 +1,11 @@
 import type { ReactNode } from 'react';
 import { FormTextField } from '../../components/form-text-field';
+import { ForgotPasswordButton } from './forgot-password-button';
 import { PasswordField } from './password-field';
-import type { SignInForm, SignInMode } from './sign-in-form';
+import type { SignInForm } from './use-sign-in-form';
 
-interface SignInFieldsProps {
-  form: SignInForm;
-  mode: SignInMode;
-  forgotPasswordButton: ReactNode;
-  onSubmit: () => void;
-}
-
-export function SignInFields({
-  form: { control, setFocus },
-  mode,
-  forgotPasswordButton,
-  onSubmit,
-}: SignInFieldsProps): ReactNode {
+export function SignInFields({ form }: { form: SignInForm }): ReactNode {
+  const { control, setFocus, mode, submitAction, pendingAction } = form;
   const isSignUp = mode === 'signUp';
   return (
     <>
@@ -36,6 +26,7 @@ export function SignInFields({
         control={control}
         name="email"
         label="Email"
+        placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"
         // iOS saves a password only together with a field of this type.
@@ -50,10 +41,17 @@ export function SignInFields({
         control={control}
         name="password"
         label="Password"
-        labelAction={!isSignUp && forgotPasswordButton}
+        labelAction={
+          !isSignUp && (
+            <ForgotPasswordButton
+              isSending={pendingAction === 'sendResetLink'}
+              onPress={() => submitAction('sendResetLink')}
+            />
+          )
+        }
         autoComplete={isSignUp ? 'new-password' : 'current-password'}
         returnKeyType="go"
-        onSubmitEditing={onSubmit}
+        onSubmitEditing={() => submitAction(mode)}
       />
     </>
   );

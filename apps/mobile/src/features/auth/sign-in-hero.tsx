@@ -10,7 +10,7 @@ const MIN_PANEL_HEIGHT = 112;
 const MAX_PANEL_HEIGHT = 216;
 /** The height of everything else on Sign in, so that a small phone shows the whole form. */
 const FORM_HEIGHT = 580;
-const MASCOT_SCALE = 0.84;
+const MASCOT_SCALE = 0.76;
 const FOOD_SCALE = 0.22;
 
 const FOODS: { name: IllustrationName; position: ViewStyle; rotate: string }[] = [

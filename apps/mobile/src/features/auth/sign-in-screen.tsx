@@ -1,7 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/button';
@@ -10,62 +8,26 @@ import { SegmentedControl } from '../../components/segmented-control';
 import type { EmailLinkRequest } from '../../services/api/types';
 import { spacing } from '../../shared/theme';
 import { CheckEmailScreen } from './check-email-screen';
-import { ForgotPasswordButton } from './forgot-password-button';
 import { SignInFields } from './sign-in-fields';
-import {
-  signInFormSchema,
-  submitSignInForm,
-  type SignInMode,
-  type SignInValues,
-} from './sign-in-form';
 import { SignInHero } from './sign-in-hero';
-import { useFormRequest } from './use-form-request';
+import { useSignInForm } from './use-sign-in-form';
 
 const MODES = [
   { value: 'signIn', label: 'Sign in' },
   { value: 'signUp', label: 'Sign up' },
 ] as const;
-const EMPTY_FORM: SignInValues = { action: 'signUp', display_name: '', email: '', password: '' };
-const FIELDS_BY_ERROR_CODE = { invalid_credentials: 'password', email_taken: 'email' } as const;
 
 export function SignInScreen(): ReactNode {
-  const [mode, setMode] = useState<SignInMode>('signIn');
-  const [sentLinkRequest, setSentLinkRequest] = useState<EmailLinkRequest | null>(null);
+  const [sentLink, setSentLink] = useState<EmailLinkRequest | null>(null);
+  const form = useSignInForm(setSentLink);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const form = useForm<SignInValues>({
-    resolver: zodResolver(signInFormSchema),
-    defaultValues: EMPTY_FORM,
-  });
-  const { submitForm, isSubmitting, errorNotice } = useFormRequest(
-    form,
-    async (values) => setSentLinkRequest(await submitSignInForm(values)),
-    FIELDS_BY_ERROR_CODE,
-  );
-  const lastAction = useWatch({ control: form.control, name: 'action' });
-  const pendingAction = isSubmitting ? lastAction : null;
+  if (sentLink) return <CheckEmailScreen linkRequest={sentLink} onBack={() => setSentLink(null)} />;
+
+  const { mode, changeMode, submitAction, pendingAction } = form;
   const linkAction = mode === 'signUp' ? 'sendSignUpLink' : 'sendSignInLink';
-
-  function submitAction(action: SignInValues['action']): void {
-    if (isSubmitting) return;
-    form.setValue('action', action);
-    submitForm();
-  }
-
-  function changeMode(nextMode: SignInMode): void {
-    setMode(nextMode);
-    // Keeps the typed text, and drops the other mode's errors and its validation on each keystroke.
-    form.reset(undefined, { keepValues: true });
-  }
-
-  if (sentLinkRequest) {
-    return (
-      <CheckEmailScreen linkRequest={sentLinkRequest} onBack={() => setSentLinkRequest(null)} />
-    );
-  }
-
   const primaryAction = (
     <>
-      {errorNotice}
+      {form.errorNotice}
       <Button
         label={mode === 'signUp' ? 'Create account' : 'Sign in'}
         isLoading={pendingAction === mode}
@@ -74,6 +36,7 @@ export function SignInScreen(): ReactNode {
     </>
   );
   return (
+    // The keyboard would cover the button below the fields, so it moves to the pinned footer.
     <Screen footer={isKeyboardVisible && primaryAction}>
       <SignInHero />
       <SegmentedControl
@@ -82,17 +45,7 @@ export function SignInScreen(): ReactNode {
         value={mode}
         onChange={changeMode}
       />
-      <SignInFields
-        form={form}
-        mode={mode}
-        forgotPasswordButton={
-          <ForgotPasswordButton
-            isSending={pendingAction === 'sendResetLink'}
-            onPress={() => submitAction('sendResetLink')}
-          />
-        }
-        onSubmit={() => submitAction(mode)}
-      />
+      <SignInFields form={form} />
       <View style={styles.actions}>
         {!isKeyboardVisible && primaryAction}
         <Button

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from 'expo-router';
 import Coins from 'lucide-react-native/icons/coins';
 import House from 'lucide-react-native/icons/house';
 import Lock from 'lucide-react-native/icons/lock';
@@ -27,12 +28,13 @@ const detailsSchema = z.object({ name: householdNameSchema, currency: z.string()
 
 function EditableDetails(): ReactNode {
   const { name, currency } = useMembership().household;
+  const navigation = useNavigation();
   const form = useForm({ resolver: zodResolver(detailsSchema), defaultValues: { name, currency } });
   const { discardDialog, saveOnce } = useDiscardGuard(form.formState.isDirty);
   const { submitForm, isSubmitting, errorNotice } = useFormRequest(form, async (changes) => {
     await updateHousehold(changes);
     showToast('Household saved');
-    saveOnce(navigateBack);
+    if (navigation.isFocused()) saveOnce(navigateBack);
   });
 
   const footer = (

@@ -79,6 +79,12 @@ export function HouseholdSetupScreen({ profile }: { profile: Profile }): ReactNo
   const mode = useWatch({ control: form.control, name: 'mode' });
   const { fieldProps, hint, submitLabel } = CONTENT_BY_MODE[mode];
 
+  function changeMode(nextMode: typeof mode): void {
+    if (isSubmitting) return;
+    form.setValue('mode', nextMode);
+    form.reset(undefined, { keepValues: true });
+  }
+
   const header = (
     <TabHeader
       title={`Hello, ${profile.display_name}`}
@@ -101,10 +107,7 @@ export function HouseholdSetupScreen({ profile }: { profile: Profile }): ReactNo
         label="Create or join a household"
         segments={MODE_SEGMENTS}
         value={mode}
-        onChange={(nextMode) => {
-          form.setValue('mode', nextMode);
-          form.reset(undefined, { keepValues: true });
-        }}
+        onChange={changeMode}
       />
       <FormTextField
         key={mode}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { RowGroup } from '../../components/card';
+import { CheckMark } from '../../components/check-mark';
 import { ListRow } from '../../components/list-row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
@@ -25,6 +26,8 @@ function SuccessorSheet({ onSelect, onClose }: SuccessorSheetProps): ReactNode {
         {listOtherMembers(household, userId).map((member) => (
           <ListRow
             key={member.id}
+            role="radio"
+            isChecked={false}
             title={member.display_name}
             leading={
               <Avatar
@@ -32,6 +35,7 @@ function SuccessorSheet({ onSelect, onClose }: SuccessorSheetProps): ReactNode {
                 tone={getMemberTone(household.members.indexOf(member))}
               />
             }
+            trailing={<CheckMark isChecked={false} />}
             onPress={() => onSelect(member)}
           />
         ))}

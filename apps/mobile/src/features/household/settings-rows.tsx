@@ -11,6 +11,8 @@ import { RowGroup } from '../../components/card';
 import { IconCircle } from '../../components/icon-circle';
 import { ListRow } from '../../components/list-row';
 import { useInsightsSummary } from '../insights/insights-queries';
+import { describeDigestSchedule } from '../reminders/digest-time';
+import { useMembership } from './membership-context';
 
 interface SettingsRowProps {
   title: string;
@@ -30,10 +32,11 @@ function SettingsRow({ icon, href, ...rowProps }: SettingsRowProps): ReactNode {
 }
 
 export function SettingsRows(): ReactNode {
+  const digestSchedule = describeDigestSchedule(useMembership().profile);
   const insightsSummary = useInsightsSummary();
   return (
     <RowGroup>
-      <SettingsRow title="Reminders" icon={Bell} href="/reminders" />
+      <SettingsRow title="Reminders" icon={Bell} href="/reminders" value={digestSchedule} />
       <SettingsRow title="Insights" icon={ChartColumn} href="/insights" value={insightsSummary} />
       <SettingsRow title="History" icon={RotateCcwClock} href="/history" />
       <SettingsRow title="Export" icon={FileDown} href="/export" />

@@ -1,5 +1,4 @@
 import { getCalendars } from 'expo-localization';
-import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { EmailLinkRequest } from '../../services/api/types';
 import { requestEmailLink, signIn, signUp } from './auth-queries';
@@ -9,8 +8,6 @@ import {
   emailSchema,
   newPasswordSchema,
 } from './credential-schemas';
-
-export type SignInMode = 'signIn' | 'signUp';
 
 /** The buttons share one form. Each sets `action`, which selects the fields to validate. */
 export const signInFormSchema = z.discriminatedUnion('action', [
@@ -31,7 +28,6 @@ export const signInFormSchema = z.discriminatedUnion('action', [
 ]);
 
 export type SignInValues = z.output<typeof signInFormSchema>;
-export type SignInForm = UseFormReturn<SignInValues>;
 
 function getDeviceTimeZone(): string {
   const { timeZone } = getCalendars()[0];

@@ -1,0 +1,170 @@
+import { screen } from '@testing-library/react-native';
+import { buildItem, buildProfile, buildToken, USER_ID } from '../../../testing/factories';
+import type { FakeServer } from '../../../testing/fake-server';
+import { buildErrorResponse } from '../../../testing/fake-transport';
+import { getCardNames } from '../../../testing/item-cards';
+import { readStoredData, renderAppWithTwoQueuedWrites } from '../../../testing/local-data';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  settleApp,
+} from '../../../testing/render-app';
+
+const RECONNECTION_DELAY_MS = 3000;
+
+async function reconnectServer(server: FakeServer) {
+  server.network = 'online';
+  await advanceTime(RECONNECTION_DELAY_MS);
+  await settleApp();
+}
+
+async function signInAs(server: FakeServer, userId: string) {
+  server.network = 'online';
+  server.profile = buildProfile({ id: userId });
+  server.setDefaultRoutes();
+  server.setRoute('POST /auth/login', () => ({ data: { token: buildToken(userId) } }));
+  await fillField('Email', `${userId}@example.com`);
+  await fillField('Password', 'correct horse');
+  await pressButton('Sign in');
+}
+
+async function openSignOutDialog() {
+  await pressButton(/^Household/);
+  await pressButton('Account');
+  await pressButton('Sign out');
+}
+
+describe('a secure store that throws after a restore', () => {
+  async function restartWithUnreadableToken() {
+    const app = await renderApp({ items: [buildItem({ name: 'Honey' })] });
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    const { readToken, readSignedOutTokens } = app.adapters.tokenStorage;
+    readToken.mockRejectedValue(new Error('Could not decrypt the value'));
+    readSignedOutTokens.mockRejectedValue(new Error('Could not decrypt the value'));
+    await app.restartApp();
+    warn.mockRestore();
+  }
+
+  test('opens Sign in', async () => {
+    await restartWithUnreadableToken();
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('leaves no household data on the phone', async () => {
+    await restartWithUnreadableToken();
+
+    expect(await readStoredData()).not.toMatch(/Honey|Flat 3/);
+  });
+});
+
+describe('a 401 while two writes are queued', () => {
+  async function renderRejectedSession() {
+    const app = await renderAppWithTwoQueuedWrites();
+    app.server.setRoute('(?!GET /health).*', () => buildErrorResponse(401, 'unauthenticated'));
+    await reconnectServer(app.server);
+    return app;
+  }
+
+  function listUsedItemNames(server: FakeServer) {
+    return server.store.items.filter(({ status }) => status === 'used').map(({ name }) => name);
+  }
+
+  test('opens Sign in', async () => {
+    const { getPathname } = await renderRejectedSession();
+
+    expect(getPathname()).toBe('/sign-in');
+  });
+
+  test('sends both after the same user signs in', async () => {
+    const { server } = await renderRejectedSession();
+
+    await signInAs(server, USER_ID);
+
+    expect(listUsedItemNames(server)).toEqual(['Milk', 'Eggs']);
+  });
+
+  test('sends neither for another user', async () => {
+    const { server } = await renderRejectedSession();
+
+    await signInAs(server, 'sam');
+
+    expect(listUsedItemNames(server)).toEqual([]);
+  });
+
+  test('shows neither to another user', async () => {
+    const { server } = await renderRejectedSession();
+
+    await signInAs(server, 'sam');
+
+    expect(getCardNames()).toEqual(['Eggs', 'Honey', 'Milk']);
+  });
+});
+
+describe('signing out offline', () => {
+  async function signOutOffline() {
+    const app = await renderAppWithTwoQueuedWrites();
+    const token = await app.adapters.tokenStorage.readToken();
+    app.server.setRoute('POST /auth/logout', () => ({}));
+    await openSignOutDialog();
+    await pressButton('Sign out anyway');
+    return { ...app, token };
+  }
+
+  test('warns about unsent writes', async () => {
+    await renderAppWithTwoQueuedWrites();
+
+    await openSignOutDialog();
+
+    expect(screen.getByText("2 changes haven't synced yet and will be lost.")).toBeOnTheScreen();
+  });
+
+  test('lasts over a restart', async () => {
+    const { restartApp } = await signOutOffline();
+
+    await restartApp();
+
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('leaves no data on the phone', async () => {
+    await signOutOffline();
+
+    expect(await readStoredData()).not.toMatch(/Honey|Milk|Flat 3|alex/);
+  });
+
+  test('removes the Undo button of the last change', async () => {
+    await signOutOffline();
+
+    expect(screen.queryByText('Undo')).not.toBeOnTheScreen();
+  });
+
+  test('revokes the token on reconnection, even after a restart', async () => {
+    const { server, token, restartApp } = await signOutOffline();
+    await restartApp();
+
+    await reconnectServer(server);
+
+    expect(server.getRequests('POST /auth/logout')).toMatchObject([
+      { headers: { Authorization: `Bearer ${String(token)}` } },
+    ]);
+  });
+
+  test.each([
+    [204, {}, 0],
+    [401, buildErrorResponse(401, 'unauthenticated'), 0],
+    [500, buildErrorResponse(500, 'internal_error'), 1],
+  ])(
+    'keeps the token only while the server may accept it: status=%i',
+    async (_status, response, expectedTokenCount) => {
+      const { server, adapters } = await signOutOffline();
+      server.setRoute('POST /auth/logout', () => response);
+
+      await reconnectServer(server);
+
+      expect(await adapters.tokenStorage.readSignedOutTokens()).toHaveLength(expectedTokenCount);
+    },
+  );
+});
