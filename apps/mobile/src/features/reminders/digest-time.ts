@@ -1,8 +1,7 @@
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
-import { getCalendars } from 'expo-localization';
 import type { Profile } from '../../services/api/types';
-import { deviceLocale } from '../../shared/format';
+import { formatTime } from '../../shared/format';
 
 const API_TIME_FORMAT = 'HH:mm';
 // A fixed day, because on the day that the clocks go forward some times do not exist.
@@ -16,14 +15,8 @@ export function toDigestTime(date: Date): string {
   return format(date, API_TIME_FORMAT);
 }
 
-/** Returns "08:00" or "8:00 am". The device's clock setting can differ from its locale's default. */
 export function formatDigestTime(digestTime: string): string {
-  const hourOptions: Intl.DateTimeFormatOptions =
-    getCalendars()[0].uses24hourClock === false
-      ? { hour: 'numeric', hourCycle: 'h12' }
-      : { hour: '2-digit', hourCycle: 'h23' };
-  const timeFormat = new Intl.DateTimeFormat(deviceLocale, { ...hourOptions, minute: '2-digit' });
-  return timeFormat.format(parseDigestTime(digestTime));
+  return formatTime(parseDigestTime(digestTime));
 }
 
 /** Returns "Daily at 08:00" or "Off". */

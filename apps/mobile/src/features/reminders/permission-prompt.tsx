@@ -32,7 +32,7 @@ function PermissionSheet({ item, onClose }: { item: Item; onClose: () => void })
     <Sheet title="Want a nudge in time?" onClose={onClose}>
       <Text color="muted">With notifications on, we can tell you before your food goes off.</Text>
       <NotificationPreview
-        heading="Like this"
+        heading="For example"
         schedule={formatDigestTime(profile.digest_time)}
         icon={
           <Tile tone="orange">
