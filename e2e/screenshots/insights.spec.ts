@@ -63,7 +63,7 @@ for (const { label, name } of [
   test(`chart for ${label}`, async ({ page }) => {
     await openApp(page, await ApiUser.signInToDemo(), '/insights');
     await page.getByRole('radio', { name: label }).click();
-    await page.getByLabel(/^Bar chart/).scrollIntoViewIfNeeded();
+    await page.getByLabel(/^Bar chart/).evaluate((chart) => chart.parentElement?.scrollIntoView());
     await captureScreen(page, name);
   });
 }

@@ -109,3 +109,12 @@ test('Retry loads insights that failed to load', async () => {
 
   expect(screen.getByText('80%')).toBeOnTheScreen();
 });
+
+test('the Household tab summarises the default period', async () => {
+  const server = new FakeServer();
+  serveInsights(server);
+
+  await renderApp({ url: '/household', server });
+
+  expect(screen.getByText('80% used')).toBeOnTheScreen();
+});

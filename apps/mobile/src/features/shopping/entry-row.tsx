@@ -8,7 +8,6 @@ import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
 import type { ShoppingEntry } from '../../services/api/types';
 import { sizes, spacing, useTheme } from '../../shared/theme';
-import { useIsNarrowLayout } from '../../shared/use-is-narrow-layout';
 import { findFood } from '../foods/find-food';
 import { FoodIllustration } from '../foods/food-illustration';
 import { useMembership } from '../household/membership-context';
@@ -16,8 +15,8 @@ import { getSeedKey } from './entry-groups';
 import { updateShoppingEntry } from './shopping-writes';
 
 const ILLUSTRATION_SIZE = 28;
-/** A longer quantity goes below the name, which it would otherwise squeeze. */
-const MAX_INLINE_QUANTITY_LENGTH = 10;
+/** The space in "3 days", where a line break would suggest the amount "6, 3". */
+const SPACE_AFTER_DIGIT = /(\d) /g;
 
 function EntryIllustration({ entry }: { entry: ShoppingEntry }): ReactNode {
   const { colors } = useTheme();
@@ -44,14 +43,7 @@ export const EntryRow = memo(function EntryRow({
   const { colors } = useTheme();
   const { haptics } = useAdapters();
   const membership = useMembership();
-  const isNarrow = useIsNarrowLayout();
   const { name, quantity, bought } = entry;
-  const isStacked = isNarrow || (quantity ?? '').length > MAX_INLINE_QUANTITY_LENGTH;
-  const quantityText = quantity !== null && (
-    <Text variant="label" color="muted">
-      {quantity}
-    </Text>
-  );
 
   function toggleBought(): void {
     haptics.playLightImpact();
@@ -71,21 +63,26 @@ export const EntryRow = memo(function EntryRow({
         <CheckMark isChecked={bought} />
         <EntryIllustration entry={entry} />
         <View style={styles.texts}>
-          <Text
-            variant={bought ? 'body' : 'name'}
-            color={bought ? 'muted' : 'default'}
-            style={bought && styles.boughtName}
-          >
-            {name}
-          </Text>
-          {isStacked && quantityText}
+          <View style={styles.nameLine}>
+            <Text
+              variant={bought ? 'body' : 'name'}
+              color={bought ? 'muted' : 'default'}
+              style={bought && styles.boughtName}
+            >
+              {name}
+            </Text>
+            {quantity !== null && (
+              <Text variant="label" color="muted">
+                {quantity}
+              </Text>
+            )}
+          </View>
           {stockNote !== undefined && (
             <Text variant="caption" color="orange">
-              {stockNote}
+              {stockNote.replace(SPACE_AFTER_DIGIT, '$1\u00a0')}
             </Text>
           )}
         </View>
-        {!isStacked && quantityText}
       </Touchable>
       <Touchable
         aria-label={`Edit ${name}`}
@@ -109,6 +106,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   texts: { flex: 1 },
+  nameLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   boughtName: { textDecorationLine: 'line-through' },
   editButton: { width: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });

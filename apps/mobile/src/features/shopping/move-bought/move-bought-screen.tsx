@@ -67,6 +67,7 @@ export function MoveBoughtScreen(): ReactNode {
   const membership = useMembership();
   const { remainingEntries, totalCount, finishEntries } = useBoughtEntryQueue();
   const [state, setState] = useState<MoveState>({ step: 'editingEntry' });
+  const position = totalCount - remainingEntries.length + 1;
   const [entry] = remainingEntries;
   if (!entry) return <NothingToMoveScreen />;
 
@@ -94,7 +95,7 @@ export function MoveBoughtScreen(): ReactNode {
       key={entry.id}
       header={
         <StackHeader
-          title={`Add item · ${totalCount - remainingEntries.length + 1} of ${totalCount}`}
+          title={`Add item · ${position}\u00a0of\u00a0${totalCount}`}
           exit="close"
           action={<TextButton label="Skip" onPress={() => finishEntries([entry])} />}
         />
