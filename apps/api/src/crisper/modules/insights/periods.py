@@ -13,8 +13,12 @@ class Period:
     """Whole local days that end with today. Each datetime is a local midnight."""
 
     previous_start: datetime
-    interval_starts: list[datetime]
+    day_starts: list[datetime]
     interval_days: int
+
+    @property
+    def interval_starts(self) -> list[datetime]:
+        return self.day_starts[:: self.interval_days]
 
 
 def calculate_period(day_count: int, now: datetime, timezone: ZoneInfo) -> Period:
@@ -25,6 +29,6 @@ def calculate_period(day_count: int, now: datetime, timezone: ZoneInfo) -> Perio
     start = today - timedelta(days=day_count - 1)
     return Period(
         previous_start=start - timedelta(days=day_count),
-        interval_starts=[start + timedelta(days=day) for day in range(0, day_count, interval_days)],
+        day_starts=[start + timedelta(days=day) for day in range(day_count)],
         interval_days=interval_days,
     )

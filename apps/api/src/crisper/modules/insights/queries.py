@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Date, DateTime, cast, func, literal, select, true
+from sqlalchemy import ColumnElement, DateTime, Integer, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from crisper.database import db
@@ -11,7 +11,6 @@ from crisper.modules.categories.models import Category
 from crisper.modules.insights.periods import Period
 from crisper.modules.insights.schemas import DiscardedFood
 from crisper.modules.items.models import Item, ItemStatus
-from crisper.modules.sessions.caller import Member
 
 MOST_DISCARDED_COUNT = 5
 PREVIOUS_PERIOD_INDEX = -1
@@ -23,21 +22,26 @@ class ItemGroup(NamedTuple):
     # An index of Period.interval_starts, or PREVIOUS_PERIOD_INDEX.
     interval_index: int
     status: ItemStatus
+    # Undefined for the previous period.
     is_in_reminder_window: bool
     item_count: Decimal
     priced_item_count: Decimal
     value: Decimal | None
 
 
-def list_closed_item_groups(member: Member, period: Period) -> list[ItemGroup]:
-    """Sum the items of period and of the one before it. Sets the transaction's time zone."""
-    # AT TIME ZONE would look the zone up by name for each row.
-    db.session.execute(select(func.set_config("timezone", member.timezone.key, true())))
-    interval_starts = literal(period.interval_starts, ARRAY(DateTime(timezone=True)))
-    interval_index = func.width_bucket(Item.closed_at, interval_starts) - 1
-    days_left = Item.expiry_date - cast(Item.closed_at, Date)
+def build_closing_index(starts: list[datetime]) -> ColumnElement[int]:
+    """Return the index of the last of starts that is not after closed_at, or -1."""
+    thresholds = literal(starts, ARRAY(DateTime(timezone=True)))
+    return func.width_bucket(Item.closed_at, thresholds, type_=Integer) - 1
+
+
+def list_closed_item_groups(household_id: UUID, period: Period) -> list[ItemGroup]:
+    """Sum the items of period and of the one before it."""
+    # AT TIME ZONE is slower, and fails where PostgreSQL lacks a legacy name like Asia/Calcutta.
+    expiry_index = Item.expiry_date - period.day_starts[0].date()
+    days_left = expiry_index - build_closing_index(period.day_starts)
     group_keys = (
-        interval_index.label("interval_index"),
+        build_closing_index(period.interval_starts).label("interval_index"),
         Item.status,
         days_left.between(0, Category.reminder_days).is_(True).label("is_in_reminder_window"),
     )
@@ -49,7 +53,7 @@ def list_closed_item_groups(member: Member, period: Period) -> list[ItemGroup]:
             func.sum(Item.price * Item.fraction),
         )
         .join_from(Item, Category)
-        .where(Item.household_id == member.household_id, Item.closed_at >= period.previous_start)
+        .where(Item.household_id == household_id, Item.closed_at >= period.previous_start)
         .group_by(*group_keys)
     )
     return [ItemGroup(*row) for row in db.session.execute(statement)]

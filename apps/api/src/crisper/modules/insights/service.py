@@ -21,7 +21,7 @@ def calculate_insights(member: Member, day_count: int, now: datetime) -> Insight
     if household is None:
         raise HouseholdRequiredError
     period = calculate_period(day_count, now, member.timezone)
-    groups = list_closed_item_groups(member, period)
+    groups = list_closed_item_groups(household.id, period)
     current = [group for group in groups if group.interval_index != PREVIOUS_PERIOD_INDEX]
     used = filter_by_status(current, ItemStatus.USED)
     discarded = filter_by_status(current, ItemStatus.DISCARDED)
