@@ -1,3 +1,5 @@
+from contextlib import closing
+from http.client import HTTPConnection
 from uuid import uuid4
 
 import pytest
@@ -14,7 +16,7 @@ from tests.factories import (
     ShoppingEntryFactory,
     UserFactory,
 )
-from tests.helpers import build_authorization, get_error
+from tests.helpers import TIMEOUT_SECONDS, build_authorization, get_error
 
 
 @pytest.mark.parametrize(
@@ -32,6 +34,21 @@ def test_body_over_1_mb_is_refused(member_client):
     response = member_client.post("/items", json={"note": "x" * 1024 * 1024})
 
     assert get_error(response) == (413, "payload_too_large")
+
+
+@pytest.mark.parametrize(
+    ("path", "content_type"),
+    [("/items", "application/json"), ("/media", "multipart/form-data; boundary=x")],
+)
+def test_oversized_body_is_refused_before_it_is_sent(
+    live_server, member_client, path, content_type
+):
+    headers = {"Content-Type": content_type, "Content-Length": 11 * 1024 * 1024}
+
+    with closing(HTTPConnection(live_server.address, timeout=TIMEOUT_SECONDS)) as connection:
+        connection.request("POST", path, headers=headers | build_authorization(member_client.token))
+
+        assert connection.getresponse().status == 413
 
 
 @pytest.mark.parametrize(

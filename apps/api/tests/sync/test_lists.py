@@ -67,7 +67,15 @@ def test_compression_keeps_the_etag(member_client):
 
 @pytest.mark.parametrize(
     ("path", "expected_count"),
-    [*((path, 2) for path in CONDITIONAL_PATHS), ("/items/history", 2), ("/household", 3)],
+    [
+        *((path, 2) for path in CONDITIONAL_PATHS),
+        ("/items/history", 2),
+        ("/household", 3),
+        ("/items/export.csv", 2),
+        ("/recipes?q=milk", 2),
+        ("/insights", 4),
+        ("/account/export", 7),
+    ],
 )
 def test_query_count_of_a_list_is_fixed(member_client, household, path, expected_count):
     ItemFactory.create_batch(3, household_id=household.id)
