@@ -7,6 +7,7 @@ from pydantic import MISSING, AfterValidator, BaseModel, Field, WithJsonSchema
 
 from crisper.modules.items import models
 from crisper.modules.items.models import AddedVia, ItemStatus, StorageLocation, Unit
+from crisper.modules.media.models import MEDIA_PATH
 from crisper.modules.sync.schemas import SyncedRowResponse
 from crisper.schemas import BlankAsNull, DateInput, Timestamp, TimestampInput, constrain_text
 
@@ -18,7 +19,7 @@ NEXT_CURSOR_HEADER = "Next-Cursor"
 # Matches "https://example.com/milk.jpg".
 IMAGE_URL_PATTERN = r"^https?://[^\s\x00]+$"
 # Matches "/media/<uuid>". The app loads it with its bearer token, so no other host is allowed.
-MEDIA_URL_PATTERN = "^/media/[0-9a-f-]{36}$"
+MEDIA_URL_PATTERN = f"^{MEDIA_PATH}/[0-9a-f-]{{36}}$"
 # Matches closed_at in Unix microseconds, "_" and the item's id: "1799441730000000_0f8f...950e".
 CURSOR_PATTERN = "^[0-9]{1,17}_[0-9a-f]{32}$"
 

@@ -1,10 +1,14 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from crisper.database import Base
+
+MEDIA_PATH = "/media"
+# A photo is uploaded before its items are saved, which an offline phone can do much later.
+UNUSED_MEDIA_RETENTION = timedelta(days=30)
 
 
 class Media(Base):

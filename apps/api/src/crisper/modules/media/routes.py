@@ -8,6 +8,7 @@ from crisper.blueprints import Blueprint
 from crisper.database import db
 from crisper.modules.media import service
 from crisper.modules.media.images import MAX_IMAGE_BYTES
+from crisper.modules.media.models import MEDIA_PATH
 from crisper.modules.media.schemas import MediaResponse, MediaUpload
 from crisper.modules.sessions.guard import get_member, get_user_key
 from crisper.rate_limits import limiter
@@ -18,7 +19,7 @@ IMAGE_RESPONSES: ResponsesObjectType = {
     200: {"description": "The image", "content": {"image/jpeg": {}}}
 }
 
-blueprint = Blueprint("media", __name__, url_prefix="/media")
+blueprint = Blueprint("media", __name__, url_prefix=MEDIA_PATH)
 
 
 @blueprint.before_request
@@ -34,7 +35,7 @@ def upload_media(files_data: MediaUpload) -> MediaResponse:
     household_id = get_member().household_id
     media = service.create_media(household_id, files_data.file.read(), datetime.now(UTC))
     db.session.commit()
-    return MediaResponse(url=f"/media/{media.id}")
+    return MediaResponse(url=f"{MEDIA_PATH}/{media.id}")
 
 
 @blueprint.get("/<uuid:media_id>")
