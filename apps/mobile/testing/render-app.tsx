@@ -46,7 +46,7 @@ function resetProcessState() {
   hideToast();
   queryClient.clear();
   // In place, because setState would also empty the stored queue.
-  useWriteQueue.getState().writes = [];
+  Object.assign(useWriteQueue.getState(), { writes: [], acknowledgedWrites: [] });
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
 }
@@ -79,8 +79,11 @@ export async function renderApp({ url = '/', isSignedIn = true, ...options }: Re
   }
   if (isSignedIn) await adapters.tokenStorage.writeToken(buildToken(server.profile.id));
 
-  async function restartApp(closedDurationMs = 0) {
-    await advanceTime(2 * CACHE_PERSIST_THROTTLE_MS);
+  async function restartApp({
+    closesAfterMs = 2 * CACHE_PERSIST_THROTTLE_MS,
+    closedDurationMs = 0,
+  } = {}) {
+    await advanceTime(closesAfterMs);
     screen.unmount();
     jest.clearAllTimers();
     jest.setSystemTime(Date.now() + closedDurationMs);

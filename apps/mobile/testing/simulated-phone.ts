@@ -55,7 +55,7 @@ export const simulatedPhone = {
     for (const stop of stopFunctions) stop();
     queryClient.clear();
     // In place, because setState would also empty the stored queue.
-    useWriteQueue.getState().writes = [];
+    Object.assign(useWriteQueue.getState(), { writes: [], acknowledgedWrites: [] });
   },
 };
 

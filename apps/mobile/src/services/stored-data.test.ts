@@ -13,7 +13,7 @@ describe('a cold start on a hanging connection, three days later', () => {
   beforeEach(async () => {
     const { server, restartApp } = await renderApp({ items });
     server.network = 'hanging';
-    await restartApp(3 * DAY_MS);
+    await restartApp({ closedDurationMs: 3 * DAY_MS });
   });
 
   test('shows the cached list before any request returns', () => {
@@ -52,12 +52,23 @@ test('a write queued 14 days ago is sent once', async () => {
   const { server, restartApp } = await renderApp({ items });
   server.network = 'offline';
   await addItemManually('Bread');
-  await restartApp(14 * DAY_MS);
+  await restartApp({ closedDurationMs: 14 * DAY_MS });
 
   server.network = 'online';
   await advanceTime(60_000);
 
   expect(server.getRequests('POST /items')).toHaveLength(1);
+});
+
+test('an item acknowledged just before the app is terminated shows on an offline start', async () => {
+  const { server, restartApp } = await renderApp({ items });
+  await advanceTime(1100);
+  await addItemManually('Bread');
+  server.network = 'offline';
+
+  await restartApp({ closesAfterMs: 0 });
+
+  expect(getCardNames()).toEqual(['Bread', 'Milk']);
 });
 
 test('the cache restores at the item limit', async () => {

@@ -18,14 +18,22 @@ export interface QueuedWrite extends Write, SyncScope {
 
 interface WriteQueueState {
   writes: QueuedWrite[];
+  /**
+   * The cache reaches storage up to a second after an acknowledgement. These stay stored meanwhile,
+   * so that a restart replays them instead of showing a list without them.
+   */
+  acknowledgedWrites: QueuedWrite[];
 }
+
+const ACKNOWLEDGED_WRITE_RETENTION_MS = 5000;
 
 /** A change to `QueuedWrite` needs a higher `version` and a `migrate` function. */
 export const useWriteQueue = create<WriteQueueState>()(
-  persist((): WriteQueueState => ({ writes: [] }), {
+  persist((): WriteQueueState => ({ writes: [], acknowledgedWrites: [] }), {
     name: 'crisper.write-queue',
     version: 1,
     storage: createJSONStorage(() => chunkedStorage),
+    partialize: (state) => ({ writes: [...state.acknowledgedWrites, ...state.writes] }),
     // Start-up awaits `rehydrate`, so that no write is enqueued before the stored ones are loaded.
     skipHydration: true,
   }),
@@ -43,19 +51,30 @@ export function enqueueWrites({ userId, householdId }: SyncScope, writes: Write[
 export function removeWrites(shouldRemove: (write: QueuedWrite) => boolean): void {
   useWriteQueue.setState((state) => ({
     writes: state.writes.filter((write) => !shouldRemove(write)),
+    acknowledgedWrites: state.acknowledgedWrites.filter((write) => !shouldRemove(write)),
   }));
 }
 
-/** Removes the writes that only make sense if `write` succeeds. */
-export function removeDependentWrites(write: QueuedWrite): void {
-  if (write.dependsOnPrevious) return;
+export function acknowledgeWrite(write: QueuedWrite): void {
+  useWriteQueue.setState((state) => ({
+    writes: state.writes.filter(({ id }) => id !== write.id),
+    acknowledgedWrites: [...state.acknowledgedWrites, write],
+  }));
+  setTimeout(() => removeWrites(({ id }) => id === write.id), ACKNOWLEDGED_WRITE_RETENTION_MS);
+}
+
+function listDependentWrites(write: QueuedWrite): QueuedWrite[] {
+  if (write.dependsOnPrevious) return [];
   const { writes } = useWriteQueue.getState();
-  const dependentWrites = new Set<QueuedWrite>();
-  for (const laterWrite of writes.slice(writes.indexOf(write) + 1)) {
-    if (!laterWrite.dependsOnPrevious) break;
-    dependentWrites.add(laterWrite);
-  }
-  removeWrites((queuedWrite) => dependentWrites.has(queuedWrite));
+  const laterWrites = writes.slice(writes.indexOf(write) + 1);
+  const endIndex = laterWrites.findIndex((laterWrite) => !laterWrite.dependsOnPrevious);
+  return endIndex === -1 ? laterWrites : laterWrites.slice(0, endIndex);
+}
+
+/** Removes `write`, and the writes that only make sense if it succeeds. */
+export function dropWrite(write: QueuedWrite): void {
+  const droppedIds = [write, ...listDependentWrites(write)].map(({ id }) => id);
+  removeWrites(({ id }) => droppedIds.includes(id));
 }
 
 export function useUnsentWriteCount(): number {

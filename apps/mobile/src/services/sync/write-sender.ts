@@ -8,9 +8,9 @@ import { updateCachedList } from './list-cache';
 import type { ListUpdate } from './list-snapshot';
 import type { ListName, RowsByListName } from './write';
 import {
+  acknowledgeWrite,
+  dropWrite,
   isInScope,
-  removeDependentWrites,
-  removeWrites,
   useWriteQueue,
   type QueuedWrite,
   type SyncScope,
@@ -76,7 +76,8 @@ class WriteSender {
     try {
       const update = await sendWrite(write, this.abortController.signal);
       updateCachedList(write.householdId, write.listName, update);
-      this.finishWrite(write);
+      acknowledgeWrite(write);
+      this.advanceQueue();
     } catch (error) {
       if (!this.abortController.signal.aborted) this.handleFailure(write, error);
     }
@@ -99,22 +100,21 @@ class WriteSender {
     void this.sendNextWrite();
   }
 
-  private finishWrite(write: QueuedWrite): void {
+  private advanceQueue(): void {
     this.failureCount = 0;
     this.serverErrorCount = 0;
-    removeWrites(({ id }) => id === write.id);
     this.resumeSending();
   }
 
-  private dropWrite(write: QueuedWrite): void {
-    removeDependentWrites(write);
-    this.finishWrite(write);
+  private discardWrite(write: QueuedWrite): void {
+    dropWrite(write);
+    this.advanceQueue();
   }
 
   private handleFailure(write: QueuedWrite, error: unknown): void {
     if (isRefusal(error)) {
       reportRefusal(write, error);
-      this.dropWrite(write);
+      this.discardWrite(write);
       return;
     }
 
@@ -138,7 +138,7 @@ class WriteSender {
       blockedWrite: {
         subject: write.subject,
         retry: () => this.resumeSending(),
-        discard: () => this.dropWrite(write),
+        discard: () => this.discardWrite(write),
       },
     });
   }
