@@ -1,11 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { createThemedStyles, radius, sizes, spacing } from '../shared/theme';
 import { Button } from './button';
 import { ButtonRow } from './button-row';
 import { FieldError } from './field-frame';
 import { Text } from './text';
+
+const MAX_HEIGHT_RATIO = 0.8;
 
 interface ConfirmDialogProps {
   title: string;
@@ -32,6 +34,12 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
+  const window = useWindowDimensions();
+  // In points, because on iOS Paper would resolve a percentage against the dialog's own content.
+  const dialogSize = {
+    width: Math.min(window.width - 2 * spacing.xl, sizes.maxDialogWidth),
+    maxHeight: window.height * MAX_HEIGHT_RATIO,
+  };
 
   // The keyboard would cover the buttons.
   useEffect(() => {
@@ -40,7 +48,7 @@ export function ConfirmDialog({
 
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} testID="dialog" style={styles.dialog}>
+      <Dialog visible onDismiss={onCancel} testID="dialog" style={[styles.dialog, dialogSize]}>
         <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}
@@ -66,9 +74,6 @@ export function ConfirmDialog({
 
 const useStyles = createThemedStyles((colors) => ({
   dialog: {
-    width: '88%',
-    maxWidth: sizes.maxDialogWidth,
-    maxHeight: '90%',
     alignSelf: 'center',
     borderRadius: radius.card,
     backgroundColor: colors.surface,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useAnnouncement } from '../shared/announcements';
 import { createThemedStyles, radius, sizes, spacing } from '../shared/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -50,6 +51,7 @@ export function FieldButton({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" color="red">

@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../shared/announcements';
 import { radius, sizes, spacing, useTheme, type Tone } from '../shared/theme';
 import { Text } from './text';
 
@@ -23,6 +24,7 @@ export function Notice({
   action,
 }: NoticeProps): ReactNode {
   const toneColors = useTheme().colors[tone];
+  useAnnouncement(title ?? message);
   return (
     <View
       role="alert"

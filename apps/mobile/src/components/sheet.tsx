@@ -13,12 +13,14 @@ const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS };
 
 interface SheetProps {
   title: string;
+  /** Focus a field here: Android shows no keyboard for `autoFocus` inside a new modal. */
+  onOpen?: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A bottom sheet that fits its content and stays above the keyboard. It is open while mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, onOpen, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
@@ -52,6 +54,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             enableOverDrag={false}
             overDragResistanceFactor={0}
             animationConfigs={ANIMATION_CONFIG}
+            onChange={(index) => index === 0 && onOpen?.()}
             onClose={onClose}
             style={styles.sheet}
           >

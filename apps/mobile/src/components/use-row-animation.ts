@@ -8,7 +8,10 @@ import { ANIMATION_DURATION_MS } from '../shared/theme';
 
 const ROW_ANIMATION = LayoutAnimation.create(ANIMATION_DURATION_MS, 'easeInEaseOut', 'opacity');
 
-/** Animates a list's rows in and out whenever the user makes a change on the list's screen. */
+/**
+ * Animates a list's rows in and out whenever the user makes a change on the list's screen.
+ * React Native runs layout animations on iOS only.
+ */
 export function useRowAnimation<Row>(listRef: RefObject<FlashListRef<Row> | null>): void {
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();

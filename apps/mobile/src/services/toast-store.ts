@@ -1,5 +1,5 @@
-import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
+import { announceMessage } from '../shared/announcements';
 
 const TOAST_DURATION_MS = 5000;
 
@@ -17,8 +17,7 @@ export function showToast(message: string, onUndo?: () => void): void {
   clearTimeout(hideTimer);
   hideTimer = setTimeout(hideToast, TOAST_DURATION_MS);
   useToastStore.setState({ toast: { message, onUndo } });
-  // Android announces the toast as a live region, which iOS does not have.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  announceMessage(message);
 }
 
 export function hideToast(): void {

@@ -6,7 +6,7 @@ import Refrigerator from 'lucide-react-native/icons/refrigerator';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, typography, useTheme } from '../../shared/theme';
+import { createThemedStyles, sizes, spacing, typography, useTheme } from '../../shared/theme';
 import { useExpiringItems } from '../inventory/item-queries';
 
 const TABS = [
@@ -61,6 +61,7 @@ const useStyles = createThemedStyles((colors) => ({
   // Widths follow the labels, because equal widths would cut "Expiring Soon".
   tab: { flex: undefined, flexGrow: 1, flexShrink: 1, flexBasis: 'auto' },
   badge: {
+    end: -spacing.sm,
     color: colors.surface,
     fontFamily: typography.badge.fontFamily,
     fontSize: typography.tab.fontSize,

@@ -27,7 +27,7 @@ interface BarcodeEntrySheetProps {
 }
 
 export function BarcodeEntrySheet({ onSubmit, onClose }: BarcodeEntrySheetProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(barcodeFormSchema),
     defaultValues: { barcode: '' },
   });
@@ -37,14 +37,13 @@ export function BarcodeEntrySheet({ onSubmit, onClose }: BarcodeEntrySheetProps)
   }
 
   return (
-    <Sheet title="Type the number" onClose={onClose}>
+    <Sheet title="Type the number" onOpen={() => setFocus('barcode')} onClose={onClose}>
       <FormTextField
         control={control}
         name="barcode"
         label="Number under the barcode"
         inputMode="numeric"
         autoComplete="off"
-        autoFocus
         returnKeyType="search"
         onSubmitEditing={submitForm}
       />

@@ -1,8 +1,6 @@
 import type { AxiosError } from 'axios';
 import type { ErrorResponse } from './types';
 
-const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
-
 /**
  * A failed request. `code` is the server's error code, or "timeout" or "network_error" when the
  * server did not answer. Unlike AxiosError it holds no token, so the query cache can persist it.
@@ -17,14 +15,16 @@ export class ApiError extends Error {
   }
 }
 
-export function toApiError(error: AxiosError<Partial<ErrorResponse> | null>): ApiError {
+export function toApiError(
+  error: AxiosError<Partial<ErrorResponse> | null>,
+  hasTimedOut: boolean,
+): ApiError {
   const { response } = error;
   if (response?.data?.error) {
     return new ApiError(response.data.error.code, response.status, response.data.error.message);
   }
   // A response without the API's error body comes from a proxy, so it is not the server's refusal.
-  const code = TIMEOUT_CODES.includes(error.code ?? '') ? 'timeout' : 'network_error';
-  return new ApiError(code, null, error.message);
+  return new ApiError(hasTimedOut ? 'timeout' : 'network_error', null, error.message);
 }
 
 export function getErrorCode(error: unknown): string | null {

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import axios, { isAxiosError, isCancel } from 'axios';
+import axios, { isAxiosError, isCancel, type InternalAxiosRequestConfig } from 'axios';
 import { queryClient, queryKeys } from '../query-client';
 import { endSession, getSession } from '../session-store';
 import { showToast } from '../toast-store';
@@ -41,7 +41,16 @@ export function isMembershipError({ code }: ApiError): boolean {
   return code === 'household_required' || code === 'household_mismatch';
 }
 
+// Android reports a timeout as a network error, so only the elapsed time tells them apart.
+const deadlinesByRequest = new WeakMap<InternalAxiosRequestConfig, number>();
+
+function hasTimedOut(request: InternalAxiosRequestConfig | undefined): boolean {
+  const deadline = request && deadlinesByRequest.get(request);
+  return deadline !== undefined && Date.now() >= deadline;
+}
+
 apiClient.interceptors.request.use((config) => {
+  deadlinesByRequest.set(config, Date.now() + (config.timeout ?? REQUEST_TIMEOUT_MS));
   config.headers.Authorization ??= getAuthorizationHeader();
   return config;
 });
@@ -53,7 +62,7 @@ apiClient.interceptors.response.use(
   },
   (error: unknown) => {
     if (isCancel(error) || !isAxiosError<ErrorResponse>(error)) throw error;
-    const apiError = toApiError(error);
+    const apiError = toApiError(error, hasTimedOut(error.config));
     onlineManager.setOnline(apiError.status !== null);
     // A late answer to an earlier session's request must not end the current session.
     if (error.config?.headers.Authorization === getAuthorizationHeader())

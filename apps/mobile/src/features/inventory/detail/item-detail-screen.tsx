@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { navigateBack, StackHeader } from '../../../components/headers';
 import { IconButton } from '../../../components/icon-button';
 import { Screen } from '../../../components/screen';
+import type { Item } from '../../../services/api/types';
 import { showToast } from '../../../services/toast-store';
 import { useToday } from '../../../shared/use-today';
 import { getCategoryById } from '../../household/categories';
@@ -27,14 +28,16 @@ import type { StorageChange } from './storage-changes';
 export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
   const membership = useMembership();
   const today = useToday();
-  const { item, retainItem } = useOpenItem(itemId);
-  const [openSheet, setOpenSheet] = useState<StorageChange | 'consume' | null>(null);
+  const { item: activeItem, retainItem } = useOpenItem(itemId);
+  const [sheet, setSheet] = useState<{ kind: StorageChange | 'consume'; item: Item } | null>(null);
+  // An open sheet outlives its item, because iOS cannot dismiss it while it shows the date picker.
+  const item = activeItem ?? sheet?.item;
   if (!item) return <MissingItemScreen />;
 
   const category = getCategoryById(membership.categories, item.category_id);
   const daysLeft = getDaysLeft(item, today);
   const urgency = getUrgency(daysLeft, category.reminder_days);
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setSheet(null);
 
   const consumePortion = (quantity: number, status: ClosedStatus): void => {
     const undo = updateItemPortion(membership, item, quantity, { status });
@@ -64,16 +67,20 @@ export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
     >
       <ItemSummary item={item} category={category} daysLeft={daysLeft} urgency={urgency} />
       <ItemTimeline item={item} urgency={urgency} today={today} />
-      <ItemFacts item={item} onUseSome={() => setOpenSheet('consume')} />
-      <ItemShortcuts item={item} today={today} onStorageChange={setOpenSheet} />
+      <ItemFacts item={item} onUseSome={() => setSheet({ kind: 'consume', item })} />
+      <ItemShortcuts
+        item={item}
+        today={today}
+        onStorageChange={(kind) => setSheet({ kind, item })}
+      />
       {isExpiringSoon(item, membership.categories, today) && (
         <FreezerTip item={item} today={today} />
       )}
-      {openSheet === 'consume' && (
+      {sheet?.kind === 'consume' && (
         <ConsumeSheet item={item} onConsume={consumePortion} onClose={closeSheet} />
       )}
-      {openSheet !== null && openSheet !== 'consume' && (
-        <StorageChangeSheet item={item} change={openSheet} onClose={closeSheet} />
+      {sheet && sheet.kind !== 'consume' && (
+        <StorageChangeSheet item={item} change={sheet.kind} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -79,6 +79,6 @@ export function AmountFields({ control }: { control: ItemFormControl }): ReactNo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   quantity: { flex: 1 },
-  unit: { minWidth: '30%' },
-  unitText: { flexGrow: 1 },
+  unit: { width: '36%' },
+  unitText: { flex: 1 },
 });

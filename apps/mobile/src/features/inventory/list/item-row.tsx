@@ -1,9 +1,8 @@
-import { useRecyclingState } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { memo, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useAdapters } from '../../../adapters/adapters-context';
@@ -66,14 +65,17 @@ export const ItemRow = memo(function ItemRow({
 }: ItemRowProps): ReactNode {
   const { haptics } = useAdapters();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [item.id]);
+  const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
   const actions = useSwipeActions(item, () => swipeableRef.current?.close());
   const isSelecting = isSelected !== undefined;
 
   // FlashList reuses this row for another item, which must not inherit an open swipe.
   useLayoutEffect(() => {
+    if (swipedItemId === null || swipedItemId === item.id) return;
+    // `reset` moves the card back at once, but only `close` makes it respond to taps again.
     swipeableRef.current?.reset();
-  }, [item.id]);
+    swipeableRef.current?.close();
+  }, [swipedItemId, item.id]);
 
   function toggleSelection(): void {
     haptics.playLightImpact();
@@ -85,9 +87,11 @@ export const ItemRow = memo(function ItemRow({
       ref={swipeableRef}
       enabled={!isSelecting}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
-      renderRightActions={() => <SwipeActions actions={actions} isRevealed={isRevealed} />}
+      onSwipeableOpenStartDrag={() => setSwipedItemId(item.id)}
+      onSwipeableClose={() => setSwipedItemId(null)}
+      renderRightActions={() => (
+        <SwipeActions actions={actions} isRevealed={swipedItemId === item.id} />
+      )}
       containerStyle={styles.container}
     >
       <ItemCard
