@@ -85,7 +85,7 @@ test('account', async ({ page }) => {
 
 test('account with a long name', async ({ page }) => {
   const email = `${randomUUID()}@a-long-domain.example.com`;
-  const display_name = 'Maximiliana Featherstonehaugh-Cholmondel';
+  const display_name = 'Maximiliana Featherstonehaugh-Pennington';
   await requestApi('POST', '/auth/email-link', { email, display_name, timezone: 'UTC' });
   await openEmailLink(page, email);
   await expect(page.getByText('Set up your household')).toBeVisible();

@@ -58,7 +58,7 @@ export const CREDITS = [
   { title: 'Lucide', description: 'Icons. ISC licence.', url: 'https://lucide.dev' },
   {
     title: 'Pretendard',
-    description: 'Typeface by Kil Hyung-jin. SIL Open Font License 1.1.',
+    description: 'Typeface by Kil Hyung-jin. Open Font License.',
     url: 'https://github.com/orioncactus/pretendard',
   },
 ];

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildItem, buildProfile } from '../../../testing/factories';
 import { buildErrorResponse } from '../../../testing/fake-transport';
-import { readStoredData } from '../../../testing/local-data';
 import {
   fillField,
   pressButton,
@@ -9,6 +8,7 @@ import {
   renderApp,
   settleApp,
 } from '../../../testing/render-app';
+import { readStoredData } from '../../../testing/session-scenarios';
 
 async function renderAccount(profile = buildProfile()) {
   const app = await renderApp({

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/button';
 import { RowGroup } from '../../components/card';
-import { TabHeader } from '../../components/headers';
+import { TitleHeader } from '../../components/headers';
 import { IconCircle } from '../../components/icon-circle';
 import { ListRow } from '../../components/list-row';
 import { MascotCard } from '../../components/mascot-card';
@@ -33,7 +33,7 @@ export function NewPasswordScreen({ profile }: { profile: Profile }): ReactNode 
   });
 
   const header = (
-    <TabHeader
+    <TitleHeader
       title="You're in"
       action={<TextButton label="Not now" onPress={clearNewPasswordRequest} />}
     />

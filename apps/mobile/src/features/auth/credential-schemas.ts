@@ -6,7 +6,7 @@ const MAX_PASSWORD_LENGTH = 128;
 /** "sam@example.com" or "zoë@bücher.de". Zod's default pattern refuses the second. */
 const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 
-export const NEW_PASSWORD_HINT = `At least ${MIN_PASSWORD_LENGTH} characters`;
+export const NEW_PASSWORD_HINT = `${MIN_PASSWORD_LENGTH}+ characters`;
 
 export const emailSchema = z
   .string()

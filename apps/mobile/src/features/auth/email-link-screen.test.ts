@@ -4,8 +4,8 @@ import { buildItem, buildProfile, buildToken } from '../../../testing/factories'
 import { FakeServer } from '../../../testing/fake-server';
 import { buildErrorResponse } from '../../../testing/fake-transport';
 import { getCardNames } from '../../../testing/item-cards';
-import { readStoredData } from '../../../testing/local-data';
 import { fillField, pressButton, renderApp, settleApp } from '../../../testing/render-app';
+import { readStoredData } from '../../../testing/session-scenarios';
 
 const LINK_URL = '/email-link?token=abc';
 const VERIFY_ROUTE = 'POST /auth/email-link/verify';

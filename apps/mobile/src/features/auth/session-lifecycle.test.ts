@@ -3,7 +3,6 @@ import { buildItem, buildProfile, buildToken, USER_ID } from '../../../testing/f
 import type { FakeServer } from '../../../testing/fake-server';
 import { buildErrorResponse } from '../../../testing/fake-transport';
 import { getCardNames } from '../../../testing/item-cards';
-import { readStoredData, renderAppWithTwoQueuedWrites } from '../../../testing/local-data';
 import {
   advanceTime,
   fillField,
@@ -11,6 +10,11 @@ import {
   renderApp,
   settleApp,
 } from '../../../testing/render-app';
+import {
+  openHouseholdTab,
+  readStoredData,
+  renderAppWithTwoQueuedWrites,
+} from '../../../testing/session-scenarios';
 
 const RECONNECTION_DELAY_MS = 3000;
 
@@ -31,7 +35,7 @@ async function signInAs(server: FakeServer, userId: string) {
 }
 
 async function openSignOutDialog() {
-  await pressButton(/^Household/);
+  await openHouseholdTab();
   await pressButton('Account');
   await pressButton('Sign out');
 }

@@ -14,7 +14,7 @@ export function SignInFields({ form }: { form: SignInForm }): ReactNode {
           control={control}
           name="display_name"
           label="Your name"
-          placeholder="What they call you at home"
+          placeholder="First name is fine"
           autoComplete="given-name"
           autoCapitalize="words"
           returnKeyType="next"

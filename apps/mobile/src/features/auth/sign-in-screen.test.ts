@@ -17,7 +17,6 @@ const PASSWORD = 'correct horse';
 async function renderSignIn(serverData: ServerData = {}) {
   const app = await renderApp({ ...serverData, isSignedIn: false });
   app.server.setRoute('POST /auth/(login|signup)', () => ({ data: { token: buildToken() } }));
-  app.server.setRoute('POST /auth/email-link', () => ({}));
   return app;
 }
 
@@ -216,77 +215,5 @@ describe('Sign up', () => {
     await pressControl('radio', 'Sign in');
 
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
-  });
-});
-
-describe('requesting an email link', () => {
-  test.each([
-    ['Email me a link instead', false],
-    ['Forgot it?', true],
-  ])('"%s" sends reset_password=%s without a password', async (buttonLabel, isReset) => {
-    const { server } = await renderSignIn();
-    await fillField('Email', EMAIL);
-
-    await pressButton(buttonLabel);
-
-    expect(server.getRequests('POST /auth/email-link')[0]?.body).toEqual({
-      email: EMAIL,
-      reset_password: isReset,
-    });
-  });
-
-  test('a sign-up link carries the new profile', async () => {
-    const { server } = await renderSignIn();
-    await fillSignUpForm('');
-
-    await pressButton('Email me a link instead');
-
-    expect(server.getRequests('POST /auth/email-link')[0]?.body).toEqual({
-      display_name: 'Alex',
-      email: EMAIL,
-      timezone: 'Europe/London',
-    });
-  });
-
-  test('the confirmation names the address', async () => {
-    await renderSignIn();
-    await fillField('Email', EMAIL);
-
-    await pressButton('Email me a link instead');
-
-    expect(screen.getByText(/written to alex@example.com/)).toBeOnTheScreen();
-  });
-
-  test('"Send it again" repeats the request', async () => {
-    const { server } = await renderSignIn();
-    await fillField('Email', EMAIL);
-    await pressButton('Forgot it?');
-
-    await pressButton('Send it again');
-
-    expect(server.getRequests('POST /auth/email-link')[1]?.body).toEqual({
-      email: EMAIL,
-      reset_password: true,
-    });
-  });
-
-  test('Back returns to the filled form', async () => {
-    await renderSignIn();
-    await fillField('Email', EMAIL);
-    await pressButton('Email me a link instead');
-
-    await pressButton('Back');
-
-    expect(screen.getByLabelText('Email')).toHaveDisplayValue(EMAIL);
-  });
-
-  test('a mail failure is shown on the form', async () => {
-    const { server } = await renderSignIn();
-    server.setRoute('POST /auth/email-link', () => buildErrorResponse(503, 'mail_unavailable'));
-    await fillField('Email', EMAIL);
-
-    await pressButton('Email me a link instead');
-
-    expect(screen.getByText(/couldn't send the email/)).toBeOnTheScreen();
   });
 });

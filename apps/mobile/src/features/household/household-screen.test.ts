@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { buildHousehold, USER_ID } from '../../../testing/factories';
 import type { FakeServer } from '../../../testing/fake-server';
-import { renderAppWithTwoQueuedWrites } from '../../../testing/local-data';
 import { fillField, pressButton, pressControl, renderApp } from '../../../testing/render-app';
+import { openHouseholdTab, renderAppWithTwoQueuedWrites } from '../../../testing/session-scenarios';
 import type { Household, HouseholdUpdate, OwnershipTransfer } from '../../services/api/types';
 
 const SOLE_MEMBER = { members: [{ id: USER_ID, display_name: 'Alex' }] };
@@ -181,7 +181,7 @@ describe('leaving', () => {
 
   test('warns about unsent writes', async () => {
     await renderAppWithTwoQueuedWrites();
-    await pressButton(/^Household/);
+    await openHouseholdTab();
     await pressButton('Leave household');
 
     await pressControl('radio', 'Sam');

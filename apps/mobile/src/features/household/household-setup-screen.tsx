@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { FormTextField } from '../../components/form-text-field';
-import { TabHeader } from '../../components/headers';
+import { TitleHeader } from '../../components/headers';
 import { IconButton } from '../../components/icon-button';
 import { MascotCard } from '../../components/mascot-card';
 import { Screen } from '../../components/screen';
@@ -53,7 +53,7 @@ const CONTENT_BY_MODE = {
     fieldProps: {
       name: 'invite_code',
       label: 'Invite code',
-      placeholder: 'Type or paste the code',
+      placeholder: 'Type or paste it',
       autoCapitalize: 'characters',
       autoCorrect: false,
     },
@@ -86,7 +86,7 @@ export function HouseholdSetupScreen({ profile }: { profile: Profile }): ReactNo
   }
 
   const header = (
-    <TabHeader
+    <TitleHeader
       title={`Hello, ${profile.display_name}`}
       subtitle={profile.email}
       action={

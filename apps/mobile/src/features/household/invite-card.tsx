@@ -50,13 +50,15 @@ export function InviteCard(): ReactNode {
           // The spaces make a screen reader spell the code.
           accessibilityLabel={`Invite code ${Array.from(household.invite_code).join(' ')}`}
           selectable
-          style={CODE_TEXT_STYLE}
+          style={[CODE_TEXT_STYLE, styles.growing]}
         >
           {formatInviteCode(household.invite_code)}
         </Text>
         <View style={styles.buttons}>
           <IconButton icon={Copy} label="Copy invite code" onPress={copyCode} />
-          <Button label="Share" icon={Share} onPress={shareCode} />
+          <View style={styles.growing}>
+            <Button label="Share" icon={Share} onPress={shareCode} />
+          </View>
         </View>
       </View>
       {isRegenerating && (
@@ -82,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  buttons: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  growing: { flexGrow: 1 },
+  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -7,6 +7,7 @@ import { Section } from '../../components/section';
 import { Text } from '../../components/text';
 import type { MemberResponse } from '../../services/api/types';
 import { sizes, useTheme } from '../../shared/theme';
+import { useIsNarrowLayout } from '../../shared/use-is-narrow-layout';
 import { Avatar, getMemberTone } from './avatar';
 import { MemberActions } from './member-actions';
 import { getOwnerName } from './members';
@@ -14,20 +15,23 @@ import { useMembership } from './membership-context';
 
 export function MemberList(): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const { household, userId, isOwner } = useMembership();
   const [selectedMember, setSelectedMember] = useState<MemberResponse | null>(null);
 
   function renderMember(member: MemberResponse, index: number): ReactNode {
     const isCurrentUser = member.id === userId;
+    const isOwnerRow = member.id === household.owner_id;
     const canManage = isOwner && !isCurrentUser;
     return (
       <ListRow
         key={member.id}
         title={isCurrentUser ? `${member.display_name} (you)` : member.display_name}
+        description={isOwnerRow && isNarrow ? 'Owner' : undefined}
         leading={<Avatar name={member.display_name} tone={getMemberTone(index)} />}
         trailing={
           <>
-            {member.id === household.owner_id && <Badge label="Owner" tone="brand" />}
+            {isOwnerRow && !isNarrow && <Badge label="Owner" tone="brand" />}
             {canManage && <Ellipsis size={sizes.icon} color={colors.onSurface} />}
           </>
         }

@@ -1,6 +1,6 @@
 import { buildErrorResponse } from '../../../testing/fake-transport';
-import { readStoredData, renderAppWithTwoQueuedWrites } from '../../../testing/local-data';
 import { advanceTime, settleApp } from '../../../testing/render-app';
+import { readStoredData, renderAppWithTwoQueuedWrites } from '../../../testing/session-scenarios';
 import { useToastStore } from '../../services/toast-store';
 
 /** Long enough for every retry of the write queue and the socket. */
