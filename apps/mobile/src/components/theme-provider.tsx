@@ -4,23 +4,16 @@ import {
 } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
-import { useReducedMotion } from 'react-native-reanimated';
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { fontFamilies, useTheme, type Theme } from '../shared/theme';
 
-function buildPaperTheme({ colors, isDark }: Theme, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+function buildPaperTheme({ colors, isDark }: Theme): MD3Theme {
   return {
-    ...baseTheme,
-    colors: { ...baseTheme.colors, ...colors, error: colors.red.text },
+    // Importing MD3DarkTheme would bundle all of Paper, and the tokens replace its colours anyway.
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, ...colors, error: colors.red.text },
     fonts: configureFonts({ config: { fontFamily: fontFamilies.medium, fontWeight: 'normal' } }),
-    animation: { scale: isMotionReduced ? 0 : 1 },
   };
 }
 
@@ -48,11 +41,7 @@ function buildNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
 /** Maps the design tokens to the themes of react-native-paper and expo-router. */
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const theme = useTheme();
-  const isMotionReduced = useReducedMotion();
-  const paperTheme = useMemo(
-    () => buildPaperTheme(theme, isMotionReduced),
-    [theme, isMotionReduced],
-  );
+  const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
   const navigationTheme = useMemo(() => buildNavigationTheme(theme), [theme]);
   return (
     <PaperProvider theme={paperTheme}>
