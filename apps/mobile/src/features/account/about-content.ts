@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import House from 'lucide-react-native/icons/house';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import User from 'lucide-react-native/icons/user';
+import { CATALOGUE_LICENCE_URL, CATALOGUE_URL } from '../scanner/catalogue-links';
 
 export const STORED_DATA = [
   {
@@ -38,12 +39,12 @@ export const CREDITS = [
   {
     title: 'Open Food Facts',
     description: 'Product names, brands and photos from its contributors. Photos are CC BY-SA 3.0.',
-    url: 'https://openfoodfacts.org',
+    url: CATALOGUE_URL,
   },
   {
     title: 'Open Database License',
     description: 'Open Food Facts data is available under it.',
-    url: 'https://opendatacommons.org/licenses/odbl/1-0/',
+    url: CATALOGUE_LICENCE_URL,
   },
   {
     title: 'USDA FoodKeeper',

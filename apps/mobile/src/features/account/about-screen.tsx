@@ -13,14 +13,32 @@ import { showToast } from '../../services/toast-store';
 import { sizes, useTheme } from '../../shared/theme';
 import { CREDITS, STORED_DATA } from './about-content';
 
-export function AboutScreen(): ReactNode {
+interface LinkRowProps {
+  title: string;
+  description?: string;
+  url: string;
+}
+
+function LinkRow({ url, ...texts }: LinkRowProps): ReactNode {
   const { colors } = useTheme();
   const { browser } = useAdapters();
 
-  function openCredit(url: string): void {
+  function openPage(): void {
     browser.openPage(url).catch(() => showToast("We couldn't open that page."));
   }
 
+  return (
+    <ListRow
+      {...texts}
+      role="link"
+      trailing={<ExternalLink size={sizes.iconMedium} color={colors.onSurfaceVariant} />}
+      onPress={openPage}
+    />
+  );
+}
+
+export function AboutScreen(): ReactNode {
+  const privacyPolicyUrl: unknown = process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL;
   return (
     <Screen header={<StackHeader title="About" />}>
       <MascotCard
@@ -34,18 +52,15 @@ export function AboutScreen(): ReactNode {
           {STORED_DATA.map(({ icon, ...texts }) => (
             <ListRow key={texts.title} {...texts} leading={<IconCircle icon={icon} />} />
           ))}
+          {typeof privacyPolicyUrl === 'string' && (
+            <LinkRow title="Privacy policy" url={privacyPolicyUrl} />
+          )}
         </RowGroup>
       </Section>
       <Section title="With thanks to">
         <RowGroup>
-          {CREDITS.map(({ url, ...texts }) => (
-            <ListRow
-              key={url}
-              {...texts}
-              role="link"
-              trailing={<ExternalLink size={sizes.iconMedium} color={colors.onSurfaceVariant} />}
-              onPress={() => openCredit(url)}
-            />
+          {CREDITS.map((credit) => (
+            <LinkRow key={credit.url} {...credit} />
           ))}
         </RowGroup>
       </Section>

@@ -11,9 +11,7 @@ import { FoodIllustration } from '../foods/food-illustration';
 import { inferSeedKey } from '../foods/infer-category';
 import { formatGtin } from './barcode/gtin';
 import type { ScanResult } from './barcode-queries';
-
-const CATALOGUE_URL = 'https://openfoodfacts.org';
-const CATALOGUE_LICENCE_URL = 'https://opendatacommons.org/licenses/odbl/1-0/';
+import { CATALOGUE_LICENCE_URL, CATALOGUE_URL } from './catalogue-links';
 
 function CatalogueCredit(): ReactNode {
   const { browser } = useAdapters();
