@@ -21,7 +21,7 @@ function ListStatus({ list }: { list: SyncedList<ShoppingEntry> }): ReactNode {
     return list.error ? (
       <ErrorState title="We couldn't load your list" error={list.error} onRetry={list.refetch} />
     ) : (
-      <Skeleton />
+      <Skeleton rowCount={4} />
     );
   }
   if (list.rows.length > 0) return null;
