@@ -1,11 +1,13 @@
 from collections.abc import Callable
 from concurrent.futures import Future
+from threading import Lock
 from typing import ParamSpec, TypeVar
 
 import gevent
 
-# Bounds a worker's peak memory, and the cores that sign-ins can take from other requests.
-MAX_THREAD_COUNT = 2
+# A second job would take a core from other requests, which doubles event latency during sign-ins.
+# Shrinking the pool instead would queue DNS lookups, which share it, behind the jobs.
+JOB_LOCK = Lock()
 
 Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
@@ -27,7 +29,6 @@ def run_in_thread_pool(
         except Exception as error:
             future.set_exception(error)
 
-    thread_pool = gevent.get_hub().threadpool
-    thread_pool.maxsize = MAX_THREAD_COUNT
-    thread_pool.apply(resolve_future)
+    with JOB_LOCK:
+        gevent.get_hub().threadpool.apply(resolve_future)
     return future.result()
