@@ -5,6 +5,7 @@ import io
 import zlib
 from collections import Counter
 from collections.abc import Iterable, Iterator
+from concurrent.futures import ThreadPoolExecutor
 from itertools import islice
 from pathlib import Path
 
@@ -50,9 +51,8 @@ def import_products(file: Path) -> None:
     """Add or update products from the Open Food Facts CSV export, plain or gzip."""
     imported_count = 0
     skipped_counts: Counter[SkipReason] = Counter()
-    results = read_products(read_lines(file))
     try:
-        while batch := list(islice(results, BATCH_ROW_COUNT)):
+        for batch in read_batches(file):
             products = [result for result in batch if not isinstance(result, SkipReason)]
             store_products(products)
             db.session.commit()
@@ -66,6 +66,20 @@ def import_products(file: Path) -> None:
         click.echo(f"  {reason}: {count:,}")
     if imported_count == 0:
         raise click.ClickException(f"{file} holds no usable product")
+
+
+def read_batches(path: Path) -> Iterator[list[ProductRow | SkipReason]]:
+    """Parse each batch in another thread while the caller stores the previous one."""
+    results = read_products(read_lines(path))
+
+    def read_batch() -> list[ProductRow | SkipReason]:
+        return list(islice(results, BATCH_ROW_COUNT))
+
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        next_batch = executor.submit(read_batch)
+        while batch := next_batch.result():
+            next_batch = executor.submit(read_batch)
+            yield batch
 
 
 def read_lines(path: Path) -> Iterator[str]:
