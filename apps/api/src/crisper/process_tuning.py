@@ -8,7 +8,7 @@ import resource
 # Parameters of mallopt(3).
 M_TRIM_THRESHOLD = -1
 M_MMAP_THRESHOLD = -3
-MAX_RETAINED_BYTES = 4 * 1024 * 1024
+MAX_RETAINED_BYTES = 2 * 1024 * 1024
 
 
 def raise_open_file_limit(file_count: int) -> None:

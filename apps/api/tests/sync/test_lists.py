@@ -59,6 +59,13 @@ def test_list_is_compressed(member_client):
     assert json.loads(gzip.decompress(response.data)) == member_client.get("/categories").json
 
 
+@pytest.mark.parametrize("accepted_encodings", ["", "br", "gzip;q=0"])
+def test_list_is_plain_unless_the_client_accepts_gzip(member_client, accepted_encodings):
+    response = member_client.get("/categories", headers={"Accept-Encoding": accepted_encodings})
+
+    assert len(response.json) == 10
+
+
 def test_compression_keeps_the_etag(member_client):
     response = member_client.get("/categories", headers={"Accept-Encoding": "gzip"})
 

@@ -13,7 +13,7 @@ def build_list_response(member: Member, json_list_query: Select[str]) -> Respons
     etag = f"{member.household_id}-{member.household_revision}"
     response = Response(mimetype="application/json")
     response.headers[REVISION_HEADER] = member.household_revision
-    # Flask-Compress rewrites a strong ETag.
+    # Weak, because the compressed and the plain body share it.
     response.set_etag(etag, weak=True)
     if request.if_none_match.contains_weak(etag):
         response.status_code = HTTPStatus.NOT_MODIFIED
