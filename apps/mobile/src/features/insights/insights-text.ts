@@ -1,11 +1,10 @@
 import type { InsightsResponse, InsightsTotal } from '../../services/api/types';
+import { formatDate } from '../../shared/date-format';
 import type { IsoDate } from '../../shared/dates';
-import { deviceLocale, formatDate, formatMoney, formatNumber } from '../../shared/format';
+import { formatMoney, formatNumber, formatPercent } from '../../shared/number-format';
 import type { Period } from './periods';
 
 const MIN_DISPLAYED_COUNT = 0.1;
-
-const percentFormat = new Intl.NumberFormat(deviceLocale, { style: 'percent' });
 
 /** Rounds to a whole percent, but never up to all or down to none. */
 function roundShare(share: number): number {
@@ -14,7 +13,7 @@ function roundShare(share: number): number {
 }
 
 export function formatShare(share: number): string {
-  return percentFormat.format(roundShare(share));
+  return formatPercent(roundShare(share));
 }
 
 /** Returns "Up from 79% the 4 weeks before", or names the period when there is no earlier share. */

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import type { InsightsInterval, InsightsResponse } from '../../services/api/types';
-import { parseIsoDate } from '../../shared/dates';
-import { deviceLocale, formatShortDate } from '../../shared/format';
+import { formatMonth, formatShortDate } from '../../shared/date-format';
 import {
   COMPACT_MAX_FONT_SCALE,
   createThemedStyles,
@@ -24,8 +23,6 @@ const MIN_SEGMENT_HEIGHT = 4;
 const MIN_LABELLED_SEGMENT_HEIGHT = 28;
 const LEGEND_MARKER_SIZE = 10;
 const AXIS_LABEL_COUNT = 4;
-
-const monthFormat = new Intl.DateTimeFormat(deviceLocale, { month: 'short' });
 
 function AxisLabel({ text }: { text: string }): ReactNode {
   return (
@@ -97,7 +94,7 @@ export function TrendChart({ insights }: { insights: InsightsResponse }): ReactN
     .map((interval) => interval.start_date)
     .filter((_date, index) => index % Math.ceil(intervals.length / AXIS_LABEL_COUNT) === 0);
   const axisLabels = axisDates.map((date) =>
-    weeksPerBar === 1 ? formatShortDate(date, today) : monthFormat.format(parseIsoDate(date)),
+    weeksPerBar === 1 ? formatShortDate(date, today) : formatMonth(date),
   );
 
   return (

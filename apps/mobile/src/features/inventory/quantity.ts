@@ -1,5 +1,5 @@
 import type { Unit } from '../../services/api/types';
-import { formatNumber } from '../../shared/format';
+import { formatNumber } from '../../shared/number-format';
 
 export const MAX_QUANTITY = 9999;
 const QUANTITY_DECIMALS = 3;

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
 import { Chip } from '../../components/chip';
+import { formatShortDate } from '../../shared/date-format';
 import { parseIsoDate, toIsoDate, type IsoDate } from '../../shared/dates';
-import { formatShortDate } from '../../shared/format';
 import type { ItemDraft } from '../inventory/item-writes';
 
 interface ExpiryChipProps {

@@ -4,7 +4,7 @@ import { useAdapters } from '../../adapters/adapters-context';
 import { CheckMark } from '../../components/check-mark';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import { formatNumber } from '../../shared/format';
+import { formatNumber } from '../../shared/number-format';
 import { radius, sizes, spacing } from '../../shared/theme';
 import { useIsNarrowLayout } from '../../shared/use-is-narrow-layout';
 import { getCategoryById } from '../household/categories';

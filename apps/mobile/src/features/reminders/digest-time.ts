@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import type { Profile } from '../../services/api/types';
-import { formatTime } from '../../shared/format';
+import { formatTime } from '../../shared/date-format';
 
 const API_TIME_FORMAT = 'HH:mm';
 // A fixed day, because on the day that the clocks go forward some times do not exist.

@@ -4,18 +4,11 @@ import { RowGroup } from '../../components/card';
 import { CheckMark } from '../../components/check-mark';
 import { ListRow } from '../../components/list-row';
 import { Text } from '../../components/text';
-import { countDaysBetween, parseIsoDate, type IsoDate } from '../../shared/dates';
-import { deviceLocale } from '../../shared/format';
+import { formatFullDate } from '../../shared/date-format';
+import { countDaysBetween, type IsoDate } from '../../shared/dates';
 import { capitalizeText } from '../../shared/text';
 import { useToday } from '../../shared/use-today';
 import { describeDaysLeft } from '../inventory/urgency';
-
-// Always with the year, because the user compares it with the pack.
-const fullDateFormat = new Intl.DateTimeFormat(deviceLocale, {
-  day: 'numeric',
-  month: 'long',
-  year: 'numeric',
-});
 
 interface DateChoicesProps {
   dates: IsoDate[];
@@ -37,7 +30,8 @@ export function DateChoices({ dates, selectedDate, onSelect }: DateChoicesProps)
             <ListRow
               key={date}
               role="radio"
-              title={fullDateFormat.format(parseIsoDate(date))}
+              // Always with the year, because the user compares it with the pack.
+              title={formatFullDate(date)}
               description={capitalizeText(describeDaysLeft(countDaysBetween(today, date)))}
               isChecked={date === selectedDate}
               trailing={<CheckMark isChecked={date === selectedDate} />}

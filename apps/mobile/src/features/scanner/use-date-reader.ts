@@ -3,7 +3,7 @@ import { useRef, useState, type Ref } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
 import type { CameraHandle } from '../../adapters/camera';
 import type { IsoDate } from '../../shared/dates';
-import { deviceLocale } from '../../shared/format';
+import { deviceLocale } from '../../shared/device-locale';
 import { useToday } from '../../shared/use-today';
 import { parseDateLabel } from './parse-date-label';
 

@@ -6,7 +6,7 @@ import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import type { ShoppingEntry } from '../../services/api/types';
 import { showToast } from '../../services/toast-store';
-import { formatNumber } from '../../shared/format';
+import { formatNumber } from '../../shared/number-format';
 import { useToday } from '../../shared/use-today';
 import { useMembership } from '../household/membership-context';
 import { useItems, useRecentlyClosedItems } from '../inventory/item-queries';

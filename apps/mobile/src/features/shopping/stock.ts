@@ -1,6 +1,6 @@
 import type { Item, ShoppingEntry } from '../../services/api/types';
 import { countDaysBetween, toIsoDate, type IsoDate } from '../../shared/dates';
-import { formatNumber } from '../../shared/format';
+import { formatNumber } from '../../shared/number-format';
 import { matchFood } from '../foods/find-food';
 import { getPlainName } from '../foods/food';
 import { sortByExpiry } from '../inventory/item-order';

@@ -1,7 +1,7 @@
 import type { ListGroup } from '../../../components/grouped-list';
 import type { Item } from '../../../services/api/types';
+import { formatDate } from '../../../shared/date-format';
 import { countDaysBetween, toIsoDate, type IsoDate } from '../../../shared/dates';
-import { formatDate } from '../../../shared/format';
 import { getClosingTime } from '../../inventory/item-queries';
 
 function formatDayTitle(date: IsoDate, today: IsoDate): string {

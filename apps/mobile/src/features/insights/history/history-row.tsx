@@ -4,7 +4,7 @@ import { Text } from '../../../components/text';
 import { TextButton } from '../../../components/text-button';
 import type { Item } from '../../../services/api/types';
 import { showToast } from '../../../services/toast-store';
-import { formatTime } from '../../../shared/format';
+import { formatTime } from '../../../shared/date-format';
 import { spacing } from '../../../shared/theme';
 import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
 import { useMembership, type Membership } from '../../household/membership-context';

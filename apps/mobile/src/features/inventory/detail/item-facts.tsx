@@ -6,7 +6,7 @@ import { RowGroup } from '../../../components/card';
 import { ListRow } from '../../../components/list-row';
 import { Text } from '../../../components/text';
 import type { Item } from '../../../services/api/types';
-import { formatMoney } from '../../../shared/format';
+import { formatMoney } from '../../../shared/number-format';
 import { sizes, spacing, useTheme } from '../../../shared/theme';
 import { useMembership } from '../../household/membership-context';
 import { LOCATIONS } from '../locations';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Chip, ChipRow } from '../../../components/chip';
 import type { Item } from '../../../services/api/types';
-import { formatDecimalInput } from '../../../shared/format';
+import { formatDecimalInput } from '../../../shared/number-format';
 import { createQuantitySchema } from '../form/item-form-schema';
 import { QuantityField } from '../form/quantity-field';
 import { formatQuantity, roundQuantity } from '../quantity';

@@ -7,8 +7,8 @@ import { FieldButton } from '../../../components/field-frame';
 import { Notice } from '../../../components/notice';
 import { Section } from '../../../components/section';
 import { Text } from '../../../components/text';
+import { formatDate } from '../../../shared/date-format';
 import { addDaysToIsoDate, parseIsoDate, toIsoDate, type IsoDate } from '../../../shared/dates';
-import { formatDate } from '../../../shared/format';
 import { sizes, useTheme } from '../../../shared/theme';
 import { useToday } from '../../../shared/use-today';
 

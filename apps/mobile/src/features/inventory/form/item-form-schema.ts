@@ -2,7 +2,7 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { StorageLocation, Unit } from '../../../services/api/types';
 import type { IsoDate } from '../../../shared/dates';
-import { formatDecimalInput, formatNumber, parseDecimal } from '../../../shared/format';
+import { formatDecimalInput, formatNumber, parseDecimal } from '../../../shared/number-format';
 import type { ItemDraft } from '../item-writes';
 import { MAX_QUANTITY, roundQuantity } from '../quantity';
 

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/icon-button';
 import { TextField, type TextFieldProps } from '../../../components/text-field';
 import type { Unit } from '../../../services/api/types';
-import { formatDecimalInput, parseDecimal } from '../../../shared/format';
+import { formatDecimalInput, parseDecimal } from '../../../shared/number-format';
 import { MAX_QUANTITY, stepQuantity } from '../quantity';
 
 interface QuantityFieldProps extends Pick<TextFieldProps, 'label' | 'error' | 'ref'> {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Category } from '../../../services/api/types';
-import { formatNumber, parseDecimal } from '../../../shared/format';
+import { formatNumber, parseDecimal } from '../../../shared/number-format';
 import { MAX_REMINDER_DAYS } from './reminder-days';
 
 const MAX_NAME_LENGTH = 40;

@@ -1,5 +1,5 @@
 import type { Item } from '../../../services/api/types';
-import { formatDecimalInput, parseDecimal } from '../../../shared/format';
+import { formatDecimalInput, parseDecimal } from '../../../shared/number-format';
 import { MAX_QUANTITY, roundQuantity } from '../../inventory/quantity';
 import { UNITS_BY_SPELLING, type AmountUnit } from './amount-units';
 

@@ -1,4 +1,4 @@
-import { formatDate, parseDecimal } from './format';
+import { parseDecimal } from './number-format';
 
 test.each([
   ['1,5', 1.5],
@@ -14,11 +14,4 @@ test.each([
 
 test.each(['1,5,2', '', '-1', '1e3', 'two', '.'])('parseDecimal rejects "%s"', (text) => {
   expect(parseDecimal(text)).toBeNull();
-});
-
-test.each([
-  ['2027-01-10', 'Sun 10 Jan'],
-  ['2028-01-10', '10 Jan 2028'],
-])('formatDate formats %s as %s', (date, expected) => {
-  expect(formatDate(date, '2027-01-08')).toBe(expected);
 });

@@ -1,0 +1,4 @@
+import { getLocales } from 'expo-localization';
+
+/** A BCP 47 language tag, such as "en-GB". */
+export const deviceLocale = getLocales()[0].languageTag;
