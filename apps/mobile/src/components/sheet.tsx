@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ANIMATION_DURATION_MS, createThemedStyles, radius, sizes, spacing } from '../shared/theme';
+import { DiscardDialog } from './discard-dialog';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
@@ -16,14 +17,33 @@ interface SheetProps {
   /** Focus a field here: Android shows no keyboard for `autoFocus` inside a new modal. */
   onOpen?: () => void;
   onClose: () => void;
+  /** Asks before closing. The children unmount meanwhile, so the parent must hold their values. */
+  hasUnsavedInput?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet that fits its content and stays above the keyboard. It is open while mounted. */
-export function Sheet({ title, onOpen, onClose, children }: SheetProps): ReactNode {
+export function Sheet({
+  title,
+  onOpen,
+  onClose,
+  hasUnsavedInput = false,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestClose(): void {
+    if (hasUnsavedInput) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  // The dialog replaces the sheet, because the modal would cover it.
+  if (isConfirmingDiscard) {
+    return <DiscardDialog onDiscard={onClose} onCancel={() => setIsConfirmingDiscard(false)} />;
+  }
 
   return (
     // Modal handles Android's back button and hides the screen behind from screen readers.
@@ -33,10 +53,15 @@ export function Sheet({ title, onOpen, onClose, children }: SheetProps): ReactNo
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <GestureHandlerRootView style={styles.backdrop}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.dismissArea} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          style={styles.dismissArea}
+        />
         <View
           style={[
             styles.column,
@@ -55,7 +80,7 @@ export function Sheet({ title, onOpen, onClose, children }: SheetProps): ReactNo
             overDragResistanceFactor={0}
             animationConfigs={ANIMATION_CONFIG}
             onChange={(index) => index === 0 && onOpen?.()}
-            onClose={onClose}
+            onClose={requestClose}
             style={styles.sheet}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -64,7 +89,7 @@ export function Sheet({ title, onOpen, onClose, children }: SheetProps): ReactNo
                   <Text role="heading" variant="heading">
                     {title}
                   </Text>
-                  <IconButton icon={X} label="Close" onPress={onClose} />
+                  <IconButton icon={X} label="Close" onPress={requestClose} />
                 </View>
                 {children}
               </View>

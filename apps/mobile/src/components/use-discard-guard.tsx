@@ -1,45 +1,48 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState, type ReactNode } from 'react';
-import { ConfirmDialog } from './confirm-dialog';
+import { DiscardDialog } from './discard-dialog';
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
   discardDialog: ReactNode;
-  /** Lifts the guard and calls `save`. Later calls do nothing, so a double tap saves once. */
+  /** Disables the guard and calls `save`. Later calls do nothing, so a double tap saves once. */
   saveOnce: (save: () => void) => void;
+  /** Guards an action that drops the input without a navigation. */
+  confirmDiscard: (discard: () => void) => void;
 }
 
 /** Asks before any navigation, swipe or Android back press removes a screen with unsaved input. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const navigation = useNavigation();
-  const isSavedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const isDisabledRef = useRef(false);
+  const [pendingAction, setPendingAction] = useState<{ discard: () => void } | null>(null);
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
-    if (isSavedRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    const removeScreen = (): void => navigation.dispatch(data.action);
+    if (isDisabledRef.current) removeScreen();
+    else setPendingAction({ discard: removeScreen });
   });
 
-  function saveOnce(save: () => void): void {
-    if (isSavedRef.current) return;
-    isSavedRef.current = true;
-    save();
+  function runFinalAction(action: () => void): void {
+    if (isDisabledRef.current) return;
+    isDisabledRef.current = true;
+    action();
   }
 
-  const discardDialog = blockedAction && (
-    <ConfirmDialog
-      title="Discard your changes?"
-      message="What you've entered here hasn't been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
-      onConfirm={() => {
-        setBlockedAction(null);
-        navigation.dispatch(blockedAction);
+  function confirmDiscard(discard: () => void): void {
+    if (hasUnsavedInput) setPendingAction({ discard: () => runFinalAction(discard) });
+    else discard();
+  }
+
+  const discardDialog = pendingAction && (
+    <DiscardDialog
+      onDiscard={() => {
+        setPendingAction(null);
+        pendingAction.discard();
       }}
-      onCancel={() => setBlockedAction(null)}
+      onCancel={() => setPendingAction(null)}
     />
   );
-  return { discardDialog, saveOnce };
+  return { discardDialog, saveOnce: runFinalAction, confirmDiscard };
 }

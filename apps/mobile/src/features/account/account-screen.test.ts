@@ -33,6 +33,16 @@ test('a new name is shown once it is saved', async () => {
   expect(screen.getByText('Alexandra')).toBeOnTheScreen();
 });
 
+test('closing the name sheet with unsaved input asks first', async () => {
+  await renderAccount();
+  await pressButton('Change name');
+  await fillField('Your name', 'Alexandra');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('Back leads to Household Setup after a removal from the household', async () => {
   const { server, getPathname } = await renderAccount();
   server.profile.household_id = null;

@@ -28,7 +28,7 @@ export function DisplayNameSheet({ displayName, onClose }: DisplayNameSheetProps
   });
 
   return (
-    <Sheet title="Change name" onClose={onClose}>
+    <Sheet title="Change name" hasUnsavedInput={form.formState.isDirty} onClose={onClose}>
       <FormTextField
         control={form.control}
         name="display_name"

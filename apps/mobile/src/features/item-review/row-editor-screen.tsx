@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { navigateBack, StackHeader } from '../../components/headers';
+import { navigateBack } from '../../components/headers';
 import { ItemFormScreen } from '../inventory/form/item-form-screen';
 import { useRowEditorStore } from './row-editor-store';
 
@@ -10,7 +10,8 @@ export function RowEditorScreen(): ReactNode {
 
   return (
     <ItemFormScreen
-      header={<StackHeader title={edit.title} />}
+      title={edit.title}
+      exit="back"
       prefill={edit.prefill}
       saveLabel="Done"
       onSave={(draft) => {

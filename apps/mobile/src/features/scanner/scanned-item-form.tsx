@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
-import { navigateBack, StackHeader } from '../../components/headers';
+import { navigateBack } from '../../components/headers';
 import { IconButton } from '../../components/icon-button';
 import { useMembership } from '../household/membership-context';
 import { ItemFormScreen } from '../inventory/form/item-form-screen';
@@ -42,10 +42,11 @@ export function ScannedItemForm({ scan, onAddMore }: ScannedItemFormProps): Reac
 
   return (
     <ItemFormScreen
-      header={<StackHeader title="Add item" exit="close" action={scanAgainButton} />}
+      title="Add item"
+      headerAction={scanAgainButton}
       prefill={toItemPrefill(scan)}
       onSave={(draft) => saveItem(draft, navigateBack)}
-      onSaveAndAddMore={(draft) => saveItem(draft, onAddMore)}
+      secondaryAction={{ label: 'Save, add more', onSave: (draft) => saveItem(draft, onAddMore) }}
     >
       <ProductCard scan={scan} />
     </ItemFormScreen>

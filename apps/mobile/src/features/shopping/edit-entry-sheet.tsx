@@ -32,7 +32,7 @@ interface EditEntrySheetProps {
 
 export function EditEntrySheet({ initialEntry, entries, onClose }: EditEntrySheetProps): ReactNode {
   const membership = useMembership();
-  const { control, handleSubmit, setError, setFocus } = useForm({
+  const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(entrySchema),
     defaultValues: { name: initialEntry.name, quantity: initialEntry.quantity ?? '' },
   });
@@ -58,7 +58,7 @@ export function EditEntrySheet({ initialEntry, entries, onClose }: EditEntryShee
   const submitForm = (): void => void handleSubmit(saveEntry)();
 
   return (
-    <Sheet title="Edit entry" onClose={onClose}>
+    <Sheet title="Edit entry" hasUnsavedInput={formState.isDirty} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"

@@ -152,6 +152,34 @@ describe('the edit sheet', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
   });
 
+  test('closes without a question when nothing was typed', async () => {
+    await openEditSheet();
+
+    await pressButton('Close');
+
+    expect(screen.queryByText(/^(Edit entry|Discard your changes)/)).not.toBeOnTheScreen();
+  });
+
+  test('keeps the typed text when closing is answered with "Keep editing"', async () => {
+    await openEditSheet();
+    await fillField('Name', 'Duck eggs');
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Duck eggs');
+  });
+
+  test('leaves the entry unchanged when closing is answered with "Discard"', async () => {
+    await openEditSheet();
+    await fillField('Name', 'Duck eggs');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(screen.getByRole('checkbox', { name: 'Eggs, 12' })).toBeOnTheScreen();
+  });
+
   test('deletes its entry', async () => {
     const server = await openEditSheet();
 

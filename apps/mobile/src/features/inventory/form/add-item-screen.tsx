@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { navigateBack, StackHeader } from '../../../components/headers';
+import { navigateBack } from '../../../components/headers';
 import { useMembership } from '../../household/membership-context';
 import { AddModeSwitch } from '../add-modes';
 import { useFilterStore } from '../filter-store';
@@ -14,15 +14,18 @@ export function AddItemScreen(): ReactNode {
   return (
     <ItemFormScreen
       key={savedCount}
-      header={<StackHeader title="Add item" exit="close" />}
+      title="Add item"
       prefill={viewedLocation ? { location: viewedLocation } : {}}
       onSave={(draft) => {
         saveNewItem(membership, draft);
         navigateBack();
       }}
-      onSaveAndAddMore={(draft) => {
-        saveNewItem(membership, draft);
-        setSavedCount(savedCount + 1);
+      secondaryAction={{
+        label: 'Save, add more',
+        onSave: (draft) => {
+          saveNewItem(membership, draft);
+          setSavedCount(savedCount + 1);
+        },
       }}
     >
       <AddModeSwitch mode="manual" />

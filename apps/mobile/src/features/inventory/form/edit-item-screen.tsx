@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../../components/confirm-dialog';
-import { StackHeader } from '../../../components/headers';
 import { IconButton } from '../../../components/icon-button';
 import type { Item } from '../../../services/api/types';
 import { pickChangedFields } from '../../../services/sync/write';
@@ -30,14 +29,9 @@ function EditItemForm({ item, onDelete }: { item: Item; onDelete: () => void }):
 
   return (
     <ItemFormScreen
-      header={
-        <StackHeader
-          title="Edit item"
-          exit="close"
-          action={
-            <IconButton icon={Trash} label="Delete" onPress={() => setIsConfirmingDelete(true)} />
-          }
-        />
+      title="Edit item"
+      headerAction={
+        <IconButton icon={Trash} label="Delete" onPress={() => setIsConfirmingDelete(true)} />
       }
       prefill={initialItem}
       canLeaveUnsaved={isConfirmingDelete}

@@ -4,13 +4,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Button } from '../../../components/button';
 import { ButtonRow } from '../../../components/button-row';
 import { RowGroup } from '../../../components/card';
-import { FormTextField } from '../../../components/form-text-field';
+import { StackHeader } from '../../../components/headers';
 import { Screen } from '../../../components/screen';
 import { SwitchRow } from '../../../components/switch-row';
+import { TextButton } from '../../../components/text-button';
 import { useDiscardGuard } from '../../../components/use-discard-guard';
 import type { IsoDate } from '../../../shared/dates';
 import { sizes } from '../../../shared/theme';
-import { useMembership } from '../../household/membership-context';
 import { ScanDateButton } from '../../scanner/scan-date-button';
 import { ItemIllustration } from '../item-illustration';
 import type { ItemDraft } from '../item-writes';
@@ -19,60 +19,42 @@ import { useSuggestionContext } from '../use-suggestion-context';
 import { AmountFields } from './amount-fields';
 import { CategoryRow } from './category-row';
 import { ExpiryField } from './expiry-field';
-import { itemFormSchema, toFormInput, type ItemFormControl } from './item-form-schema';
+import { itemFormSchema, toFormInput } from './item-form-schema';
 import { LocationField } from './location-field';
 import { NameField } from './name-field';
+import { OptionalFields } from './optional-fields';
 
 const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
 
 interface ItemFormScreenProps {
-  header: ReactNode;
+  title: string;
+  exit?: 'back' | 'close';
+  headerAction?: ReactNode;
   /** Read once. Its values count as set by the user, and the others are suggested from the name. */
   prefill: Partial<ItemDraft>;
   /** Skips the question before discarding, for a caller that asks its own. */
   canLeaveUnsaved?: boolean;
   saveLabel?: string;
-  secondaryLabel?: string;
   /** A mounted form saves once. Change its `key` to enter another item. */
   onSave: (draft: ItemDraft) => void;
-  onSaveAndAddMore?: (draft: ItemDraft) => void;
+  /** A second submit button. */
+  secondaryAction?: { label: string; onSave: (draft: ItemDraft) => void };
+  /** Replaces `headerAction` with a Skip button, which asks before it discards any input. */
+  onSkip?: () => void;
   /** Shown above the fields. */
   children?: ReactNode;
 }
 
-function OptionalFields({ control }: { control: ItemFormControl }): ReactNode {
-  const { currency } = useMembership().household;
-  return (
-    <>
-      <FormTextField control={control} name="note" label="Note" placeholder="Optional" multiline />
-      <FormTextField
-        control={control}
-        name="brand"
-        label="Brand"
-        placeholder="Optional"
-        autoCapitalize="words"
-        returnKeyType="done"
-      />
-      <FormTextField
-        control={control}
-        name="price"
-        label={`Price (${currency})`}
-        placeholder="Optional"
-        inputMode="decimal"
-        returnKeyType="done"
-      />
-    </>
-  );
-}
-
 export function ItemFormScreen({
-  header,
+  title,
+  exit = 'close',
+  headerAction,
   prefill,
   canLeaveUnsaved = false,
   saveLabel = 'Save',
-  secondaryLabel = 'Save, add more',
   onSave,
-  onSaveAndAddMore,
+  secondaryAction,
+  onSkip,
   children,
 }: ItemFormScreenProps): ReactNode {
   const suggestionContext = useSuggestionContext();
@@ -80,7 +62,9 @@ export function ItemFormScreen({
     resolver: zodResolver(itemFormSchema),
     defaultValues: toFormInput(prefill),
   });
-  const { discardDialog, saveOnce } = useDiscardGuard(formState.isDirty && !canLeaveUnsaved);
+  const { discardDialog, saveOnce, confirmDiscard } = useDiscardGuard(
+    formState.isDirty && !canLeaveUnsaved,
+  );
   const [name, category_id, location, expiry, opened] = useWatch({
     control,
     name: ['name', 'category_id', 'location', 'expiry', 'opened'],
@@ -98,13 +82,15 @@ export function ItemFormScreen({
     setValue('expiry', { date }, AS_USER_INPUT);
   }
 
+  const skipButton = onSkip && <TextButton label="Skip" onPress={() => confirmDiscard(onSkip)} />;
+  const header = <StackHeader title={title} exit={exit} action={skipButton ?? headerAction} />;
   const footer = (
     <ButtonRow>
-      {onSaveAndAddMore && (
+      {secondaryAction && (
         <Button
-          label={secondaryLabel}
+          label={secondaryAction.label}
           variant="tonal"
-          onPress={() => submitForm(onSaveAndAddMore)}
+          onPress={() => submitForm(secondaryAction.onSave)}
         />
       )}
       <Button label={saveLabel} onPress={() => submitForm(onSave)} />

@@ -88,6 +88,31 @@ test('the screen says so when another member has moved the last entry', async ()
   expect(screen.getByText('Nothing left to put away')).toBeOnTheScreen();
 });
 
+describe('Skip after typing', () => {
+  test.each([
+    ['Keep editing', 'Oat milk'],
+    ['Discard', 'Rice'],
+  ])('answered with "%s" shows the form of %s', async (answer, expectedName) => {
+    await startMove();
+    await fillField('Name', 'Oat milk');
+    await pressButton('Skip');
+
+    await pressButton(answer);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(expectedName);
+  });
+
+  test('asks only once on the last entry', async () => {
+    const { getPathname } = await startMove([milk]);
+    await fillField('Name', 'Oat milk');
+    await pressButton('Skip');
+
+    await pressButton('Discard');
+
+    expect(getPathname()).toBe('/shopping');
+  });
+});
+
 describe('Add the rest at once', () => {
   async function addRestAtOnce() {
     await pressButton('Add the rest at once');
