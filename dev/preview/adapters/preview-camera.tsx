@@ -1,8 +1,9 @@
-import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { Camera, CameraViewProps } from '../../../apps/mobile/src/adapters/camera';
 import {
   createThemedStyles,
+  lightTheme,
   radius,
   sizes,
   spacing,
@@ -18,7 +19,7 @@ const BAR_WIDTHS = Array.from(
   Number,
 );
 
-function SampleButton({ name, onPress }: { name: string; onPress: () => void }) {
+function SampleButton({ name, onPress }: { name: string; onPress: () => void }): ReactNode {
   const styles = useStyles();
   return (
     <Pressable role="button" aria-label={`Sample: ${name}`} style={styles.button} onPress={onPress}>
@@ -27,7 +28,7 @@ function SampleButton({ name, onPress }: { name: string; onPress: () => void }) 
   );
 }
 
-function BarcodeDrawing() {
+function BarcodeDrawing(): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.barcode}>
@@ -39,7 +40,7 @@ function BarcodeDrawing() {
 }
 
 /** A barcode button reports that code. A date label button selects what the next picture shows. */
-function PreviewCameraView({ ref, isTorchOn, onBarcodeScanned }: CameraViewProps): ReactElement {
+function PreviewCameraView({ ref, isTorchOn, onBarcodeScanned }: CameraViewProps): ReactNode {
   const styles = useStyles();
   const [dateLabel, setDateLabel] = useState<{ name: string; text: string }>(SAMPLE_DATE_LABELS[0]);
   useImperativeHandle(ref, () => ({ takePicture: () => Promise.resolve(dateLabel.name) }));
@@ -78,13 +79,22 @@ const useStyles = createThemedStyles((colors) => ({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: 'darkslategray',
+    backgroundColor: lightTheme.colors.onSurface,
   },
-  label: { padding: spacing.lg, borderRadius: radius.chip, backgroundColor: 'white' },
-  unlit: { backgroundColor: 'gainsboro' },
+  label: {
+    padding: spacing.lg,
+    borderRadius: radius.chip,
+    backgroundColor: lightTheme.colors.surface,
+  },
+  unlit: { backgroundColor: lightTheme.colors.outlineVariant },
   barcode: { flexDirection: 'row', width: 150, height: 56 },
-  bar: { backgroundColor: 'black' },
-  print: { ...typography.label, fontFamily: 'monospace', textAlign: 'center', color: 'black' },
+  bar: { backgroundColor: lightTheme.colors.onSurface },
+  print: {
+    ...typography.label,
+    fontFamily: 'monospace',
+    textAlign: 'center',
+    color: lightTheme.colors.onSurface,
+  },
   buttons: {
     position: 'absolute',
     bottom: spacing.sm,

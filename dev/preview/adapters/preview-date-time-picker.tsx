@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { DateTimePickerProps } from '../../../apps/mobile/src/adapters/date-time-picker';
 import { PickerModal } from '../../../apps/mobile/src/adapters/picker-modal';
 import {
@@ -22,7 +22,7 @@ export function PreviewDateTimePicker({
   value,
   onConfirm,
   onDismiss,
-}: DateTimePickerProps): ReactElement {
+}: DateTimePickerProps): ReactNode {
   const { colors, isDark } = useTheme();
   const { label, valueFormat } = INPUTS[mode];
   const [inputValue, setInputValue] = useState(format(value, valueFormat));

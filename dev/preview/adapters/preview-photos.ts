@@ -1,4 +1,5 @@
 import type { PhotoResult, Photos } from '../../../apps/mobile/src/adapters/photos';
+import { lightTheme } from '../../../apps/mobile/src/shared/theme';
 import { SAMPLE_RECEIPT_LINES } from '../samples/sample-receipt';
 import { requestPreviewPermission } from './preview-permission';
 
@@ -13,9 +14,9 @@ function drawSampleReceipt(): Promise<Blob> {
   );
   const context = canvas.getContext('2d');
   if (!context) throw new Error('OffscreenCanvas.getContext("2d") returned null');
-  context.fillStyle = 'white';
+  context.fillStyle = lightTheme.colors.surface;
   context.fillRect(0, 0, canvas.width, canvas.height);
-  context.fillStyle = 'black';
+  context.fillStyle = lightTheme.colors.onSurface;
   context.textBaseline = 'top';
   for (const { text, frame } of SAMPLE_RECEIPT_LINES) {
     context.font = `${frame.height}px monospace`;

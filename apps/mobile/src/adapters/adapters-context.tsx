@@ -1,4 +1,4 @@
-import { createContext, use, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, type ComponentType, type ReactNode } from 'react';
 import type { Browser } from './browser';
 import type { Camera } from './camera';
 import type { Clipboard } from './clipboard';
@@ -36,7 +36,7 @@ interface AdaptersProviderProps {
 
 const AdaptersContext = createContext<Adapters | null>(null);
 
-export function AdaptersProvider({ adapters, children }: AdaptersProviderProps): ReactElement {
+export function AdaptersProvider({ adapters, children }: AdaptersProviderProps): ReactNode {
   return <AdaptersContext value={adapters}>{children}</AdaptersContext>;
 }
 

@@ -3,13 +3,7 @@ import {
   CameraView as ExpoCameraView,
   type BarcodeSettings,
 } from 'expo-camera';
-import {
-  useImperativeHandle,
-  useRef,
-  type ComponentType,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useRef, type ComponentType, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import type { PermissionStatus } from './permission-status';
 
@@ -49,7 +43,7 @@ function CameraView({
   isTorchOn,
   onBarcodeScanned,
   onMountError,
-}: CameraViewProps): ReactElement {
+}: CameraViewProps): ReactNode {
   const nativeViewRef = useRef<ExpoCameraView>(null);
 
   useImperativeHandle(ref, () => ({

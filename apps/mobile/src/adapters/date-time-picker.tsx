@@ -1,7 +1,7 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
+import { useEffect, useEffectEvent, useState, type ComponentType, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useTheme } from '../shared/theme';
 import { PickerModal } from './picker-modal';
@@ -15,7 +15,12 @@ export interface DateTimePickerProps {
 }
 
 // The library's Android component resets the open dialog to `value` whenever a callback changes.
-function AndroidDateTimePicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProps) {
+function AndroidDateTimePicker({
+  mode,
+  value,
+  onConfirm,
+  onDismiss,
+}: DateTimePickerProps): ReactNode {
   const [initialValue] = useState(value);
   const handleConfirm = useEffectEvent(onConfirm);
   const handleDismiss = useEffectEvent(onDismiss);
@@ -33,7 +38,7 @@ function AndroidDateTimePicker({ mode, value, onConfirm, onDismiss }: DateTimePi
   return null;
 }
 
-function IosDateTimePicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProps) {
+function IosDateTimePicker({ mode, value, onConfirm, onDismiss }: DateTimePickerProps): ReactNode {
   const { colors, isDark } = useTheme();
   const [selectedValue, setSelectedValue] = useState(value);
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/button';
@@ -12,7 +12,7 @@ interface PickerModalProps {
 }
 
 /** Adds Cancel and Done to a date or time picker that has no dialog of its own. */
-export function PickerModal({ children, onConfirm, onDismiss }: PickerModalProps): ReactElement {
+export function PickerModal({ children, onConfirm, onDismiss }: PickerModalProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (

@@ -1,18 +1,12 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COMPACT_MAX_FONT_SCALE, sizes, spacing } from '../shared/theme';
 import { IconButton } from './icon-button';
+import { navigateBack } from './navigate-back';
 import { OfflineBanner } from './offline-banner';
 import { Text } from './text';
-
-/** Returns to the previous screen, or to the home screen when a link opened this one. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 interface TitleHeaderProps {
   title: string;

@@ -5,14 +5,15 @@ import { useUnsentWriteCount } from '../services/sync/write-queue';
 import { formatCount } from '../shared/text';
 import { Notice } from './notice';
 
-export function OfflineBanner(): ReactNode {
+/** Without `message`, it describes the state of the write queue. */
+export function OfflineBanner({ message }: { message?: string }): ReactNode {
   const isOnline = useIsOnline();
   const unsentCount = useUnsentWriteCount();
   if (isOnline) return null;
 
-  const message =
+  const queueMessage =
     unsentCount > 0
       ? `${formatCount(unsentCount, 'change')} will sync when you're back`
       : 'Your lists still work';
-  return <Notice tone="grey" icon={CloudOff} title="Offline" message={message} />;
+  return <Notice tone="grey" icon={CloudOff} title="Offline" message={message ?? queueMessage} />;
 }

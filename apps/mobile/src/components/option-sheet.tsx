@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { RowGroup } from './card';
-import { CheckMark } from './check-mark';
-import { ListRow } from './list-row';
+import { CheckRow } from './check-row';
 import { Sheet } from './sheet';
 
 interface OptionSheetProps<Value> {
@@ -24,13 +23,12 @@ export function OptionSheet<Value extends string>({
     <Sheet title={title} onClose={onClose}>
       <RowGroup>
         {options.map(({ value, label, leading }) => (
-          <ListRow
+          <CheckRow
             key={value}
             role="radio"
             title={label}
             leading={leading}
             isChecked={value === selectedValue}
-            trailing={<CheckMark isChecked={value === selectedValue} />}
             onPress={() => {
               onClose();
               onSelect(value);

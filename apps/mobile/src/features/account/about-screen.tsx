@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { useAdapters } from '../../adapters/adapters-context';
 import { RowGroup } from '../../components/card';
 import { StackHeader } from '../../components/headers';
 import { IconCircle } from '../../components/icon-circle';
@@ -9,7 +8,7 @@ import { ListRow } from '../../components/list-row';
 import { MascotCard } from '../../components/mascot-card';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
-import { showToast } from '../../services/toast-store';
+import { useOpenPage } from '../../components/use-open-page';
 import { sizes, useTheme } from '../../shared/theme';
 import { CREDITS, STORED_DATA } from './about-content';
 
@@ -21,18 +20,14 @@ interface LinkRowProps {
 
 function LinkRow({ url, ...texts }: LinkRowProps): ReactNode {
   const { colors } = useTheme();
-  const { browser } = useAdapters();
-
-  function openPage(): void {
-    browser.openPage(url).catch(() => showToast("We couldn't open that page."));
-  }
+  const openPage = useOpenPage();
 
   return (
     <ListRow
       {...texts}
       role="link"
       trailing={<ExternalLink size={sizes.iconMedium} color={colors.onSurfaceVariant} />}
-      onPress={openPage}
+      onPress={() => openPage(url)}
     />
   );
 }

@@ -5,6 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../components/avatar';
 import { RowGroup } from '../../components/card';
 import { StackHeader } from '../../components/headers';
 import { IconCircle } from '../../components/icon-circle';
@@ -14,7 +15,6 @@ import { Text } from '../../components/text';
 import type { Profile } from '../../services/api/types';
 import { spacing } from '../../shared/theme';
 import { useNavigateHome } from '../auth/home-route';
-import { Avatar } from '../household/avatar';
 import { DisplayNameSheet } from './display-name-sheet';
 import { SignOutDialog } from './sign-out-dialog';
 

@@ -5,9 +5,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/button';
-import { navigateBack, StackHeader } from '../../components/headers';
+import { StackHeader } from '../../components/headers';
+import { navigateBack } from '../../components/navigate-back';
 import { Screen } from '../../components/screen';
 import { Text } from '../../components/text';
+import { useFormRequest } from '../../components/use-form-request';
 import { getErrorMessage } from '../../services/api/error-messages';
 import type { Profile } from '../../services/api/types';
 import { showToast } from '../../services/toast-store';
@@ -16,7 +18,6 @@ import { CheckEmailScreen } from '../auth/check-email-screen';
 import { currentPasswordSchema, newPasswordSchema } from '../auth/credential-schemas';
 import { ForgotPasswordButton } from '../auth/forgot-password-button';
 import { PasswordField } from '../auth/password-field';
-import { useFormRequest } from '../auth/use-form-request';
 import { savePassword } from './account-queries';
 
 const firstPasswordSchema = z.object({

@@ -5,9 +5,9 @@ import { z } from 'zod';
 import { Button } from '../../components/button';
 import { FormTextField } from '../../components/form-text-field';
 import { Sheet } from '../../components/sheet';
+import { useFormRequest } from '../../components/use-form-request';
 import { displayNameSchema } from '../auth/credential-schemas';
 import { useUpdateProfile } from '../auth/profile-queries';
-import { useFormRequest } from '../auth/use-form-request';
 
 const formSchema = z.object({ display_name: displayNameSchema });
 

@@ -12,12 +12,12 @@ import { MascotCard } from '../../components/mascot-card';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
 import { TextButton } from '../../components/text-button';
+import { useFormRequest } from '../../components/use-form-request';
 import type { Profile } from '../../services/api/types';
 import { showToast } from '../../services/toast-store';
 import { newPasswordSchema } from '../auth/credential-schemas';
 import { clearNewPasswordRequest } from '../auth/new-password-store';
 import { PasswordField } from '../auth/password-field';
-import { useFormRequest } from '../auth/use-form-request';
 import { AccountHouseholdRow } from './account-household-row';
 import { resetPassword } from './account-queries';
 

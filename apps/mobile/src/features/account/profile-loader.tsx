@@ -1,7 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
-import { ErrorState } from '../../components/error-state';
+import { LoadingState } from '../../components/loading-state';
 import { Screen } from '../../components/screen';
-import { Skeleton } from '../../components/skeleton';
 import type { Profile } from '../../services/api/types';
 import { useProfileQuery } from '../auth/profile-queries';
 
@@ -16,15 +15,11 @@ export function ProfileLoader({ screen: LoadedScreen }: ProfileLoaderProps): Rea
 
   return (
     <Screen>
-      {error ? (
-        <ErrorState
-          title="We couldn't open your account"
-          error={error}
-          onRetry={() => void refetch()}
-        />
-      ) : (
-        <Skeleton />
-      )}
+      <LoadingState
+        error={error}
+        errorTitle="We couldn't open your account"
+        onRetry={() => void refetch()}
+      />
     </Screen>
   );
 }

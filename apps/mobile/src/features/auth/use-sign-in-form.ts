@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useFormRequest } from '../../components/use-form-request';
 import type { EmailLinkRequest } from '../../services/api/types';
 import { signInFormSchema, submitSignInForm, type SignInValues } from './sign-in-actions';
-import { useFormRequest } from './use-form-request';
 
 type SignInMode = 'signIn' | 'signUp';
 type SignInAction = SignInValues['action'];

@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
-
+import { useState, type ReactNode } from 'react';
 import { findFood } from './find-food';
 import { Illustration } from './illustration';
 import { SEED_CATEGORY_ILLUSTRATIONS, type SeedKey } from './seed-categories';
@@ -21,7 +20,7 @@ export function FoodIllustration({
   seedKey,
   imageUrl,
   size,
-}: FoodIllustrationProps): ReactElement {
+}: FoodIllustrationProps): ReactNode {
   // Holds the address, not a flag, because a list recycles this component for other items.
   const [failedImageUrl, setFailedImageUrl] = useState<string>();
 

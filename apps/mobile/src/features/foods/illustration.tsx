@@ -1,6 +1,5 @@
-import { memo } from 'react';
-import { type JsxAST, parse, SvgAst } from 'react-native-svg';
-
+import { memo, type ReactNode } from 'react';
+import { parse, SvgAst, type JsxAST } from 'react-native-svg';
 import { ILLUSTRATION_ICONS, type IllustrationName } from './illustration-icons';
 
 interface IllustrationProps {
@@ -20,7 +19,10 @@ function getSyntaxTree(name: IllustrationName): JsxAST | null {
 }
 
 /** A decorative picture, hidden from screen readers. */
-export const Illustration = memo(function Illustration({ name, size }: IllustrationProps) {
+export const Illustration = memo(function Illustration({
+  name,
+  size,
+}: IllustrationProps): ReactNode {
   return (
     <SvgAst
       ast={getSyntaxTree(name)}

@@ -6,6 +6,7 @@ import { useAdapters } from '../../adapters/adapters-context';
 import { Button } from '../../components/button';
 import { Card } from '../../components/card';
 import { IconButton } from '../../components/icon-button';
+import { RequestDialog } from '../../components/request-dialog';
 import { Text } from '../../components/text';
 import { TextButton } from '../../components/text-button';
 import { showToast } from '../../services/toast-store';
@@ -13,7 +14,6 @@ import { spacing } from '../../shared/theme';
 import { regenerateInviteCode } from './household-queries';
 import { buildInviteMessage, formatInviteCode } from './invite-code';
 import { useMembership } from './membership-context';
-import { RequestDialog } from './request-dialog';
 
 /** The largest text that fits beside the two buttons on a 390-point screen. */
 const CODE_TEXT_STYLE = { fontSize: 24, letterSpacing: 1 };

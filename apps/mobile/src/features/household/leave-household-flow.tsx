@@ -1,16 +1,15 @@
 import { useState, type ReactNode } from 'react';
+import { Avatar } from '../../components/avatar';
 import { RowGroup } from '../../components/card';
-import { CheckMark } from '../../components/check-mark';
-import { ListRow } from '../../components/list-row';
+import { CheckRow } from '../../components/check-row';
+import { RequestDialog } from '../../components/request-dialog';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import type { MemberResponse } from '../../services/api/types';
 import { useUnsentWriteWarning } from '../auth/use-unsent-write-warning';
-import { Avatar, getMemberTone } from './avatar';
 import { leaveHousehold, transferOwnership } from './household-queries';
-import { listOtherMembers } from './members';
+import { getMemberTone, listOtherMembers } from './members';
 import { useMembership } from './membership-context';
-import { RequestDialog } from './request-dialog';
 
 interface SuccessorSheetProps {
   onSelect: (member: MemberResponse) => void;
@@ -24,7 +23,7 @@ function SuccessorSheet({ onSelect, onClose }: SuccessorSheetProps): ReactNode {
       <Text color="muted">{`Someone needs to look after ${household.name} when you leave.`}</Text>
       <RowGroup>
         {listOtherMembers(household, userId).map((member) => (
-          <ListRow
+          <CheckRow
             key={member.id}
             role="radio"
             isChecked={false}
@@ -35,7 +34,6 @@ function SuccessorSheet({ onSelect, onClose }: SuccessorSheetProps): ReactNode {
                 tone={getMemberTone(household.members.indexOf(member))}
               />
             }
-            trailing={<CheckMark isChecked={false} />}
             onPress={() => onSelect(member)}
           />
         ))}

@@ -4,11 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { RowGroup } from '../../components/card';
 import { IconCircle } from '../../components/icon-circle';
 import { ListRow } from '../../components/list-row';
+import { RequestDialog } from '../../components/request-dialog';
 import { Sheet } from '../../components/sheet';
 import type { MemberResponse } from '../../services/api/types';
 import { removeMember, transferOwnership } from './household-queries';
 import { useMembership } from './membership-context';
-import { RequestDialog } from './request-dialog';
 
 interface MemberActionsProps {
   member: MemberResponse;

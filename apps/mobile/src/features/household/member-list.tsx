@@ -1,5 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactNode } from 'react';
+import { Avatar } from '../../components/avatar';
 import { Badge } from '../../components/badge';
 import { RowGroup } from '../../components/card';
 import { ListRow } from '../../components/list-row';
@@ -8,9 +9,8 @@ import { Text } from '../../components/text';
 import type { MemberResponse } from '../../services/api/types';
 import { sizes, useTheme } from '../../shared/theme';
 import { useIsNarrowLayout } from '../../shared/use-is-narrow-layout';
-import { Avatar, getMemberTone } from './avatar';
 import { MemberActions } from './member-actions';
-import { getOwnerName } from './members';
+import { getMemberTone, getOwnerName } from './members';
 import { useMembership } from './membership-context';
 
 export function MemberList(): ReactNode {

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { RowGroup } from '../../components/card';
-import { ErrorState } from '../../components/error-state';
 import { ListRow } from '../../components/list-row';
+import { LoadingState } from '../../components/loading-state';
 import { Screen } from '../../components/screen';
 import { Section } from '../../components/section';
 import { SegmentedControl } from '../../components/segmented-control';
@@ -43,14 +43,13 @@ function PeriodInsights({ period }: { period: Period }): ReactNode {
   const { data: insights, error, refetch } = useInsightsQuery(period);
 
   if (!insights) {
-    return error ? (
-      <ErrorState
-        title="We couldn't load your insights"
+    return (
+      <LoadingState
         error={error}
+        errorTitle="We couldn't load your insights"
         onRetry={() => void refetch()}
+        skeleton={<Skeleton rowCount={4} rowHeight={SKELETON_CARD_HEIGHT} />}
       />
-    ) : (
-      <Skeleton rowCount={4} rowHeight={SKELETON_CARD_HEIGHT} />
     );
   }
   if (insights.eaten_share === null) {

@@ -5,9 +5,8 @@ import { SegmentedControl, type Segment } from '../../components/segmented-contr
 import type { StorageLocation } from '../../services/api/types';
 import { toggleValue } from '../../shared/arrays';
 import { capitalizeText } from '../../shared/text';
-import { sizes } from '../../shared/theme';
 import { useMembership } from '../household/membership-context';
-import { CategoryIllustration } from './category-illustration';
+import { CategoryChip } from './category-chip';
 import { setFilter, useFilterStore } from './filter-store';
 import { LOCATION_OPTIONS } from './locations';
 
@@ -37,12 +36,9 @@ export function InventoryFilters(): ReactNode {
           onPress={() => setFilter({ sortOrder: otherSortOrder })}
         />
         {categories.map((category) => (
-          <Chip
+          <CategoryChip
             key={category.id}
-            label={category.name}
-            illustration={
-              <CategoryIllustration category={category} size={sizes.illustrationSmall} />
-            }
+            category={category}
             isSelected={categoryIds.includes(category.id)}
             onPress={() => setFilter({ categoryIds: toggleValue(categoryIds, category.id) })}
           />

@@ -5,9 +5,8 @@ import { Section } from '../../components/section';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
 import { formatCount } from '../../shared/text';
-import { sizes } from '../../shared/theme';
 import { useMembership } from '../household/membership-context';
-import { CategoryIllustration } from '../inventory/category-illustration';
+import { CategoryChip } from '../inventory/category-chip';
 import { ExpiryField } from '../inventory/form/expiry-field';
 import { LOCATION_OPTIONS } from '../inventory/locations';
 import type { ItemDetails } from '../inventory/suggest-item-details';
@@ -41,12 +40,9 @@ export function BulkEditSheet({ rowCount, onApply, onClose }: BulkEditSheetProps
       <Section title="Category">
         <ChipRow>
           {categories.map((category) => (
-            <Chip
+            <CategoryChip
               key={category.id}
-              label={category.name}
-              illustration={
-                <CategoryIllustration category={category} size={sizes.illustrationSmall} />
-              }
+              category={category}
               isSelected={changes.category_id === category.id}
               onPress={() => setChanges({ ...changes, category_id: category.id })}
             />

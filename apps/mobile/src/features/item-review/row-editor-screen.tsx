@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { navigateBack } from '../../components/headers';
+import { navigateBack } from '../../components/navigate-back';
 import { ItemFormScreen } from '../inventory/form/item-form-screen';
 import { useRowEditorStore } from './row-editor-store';
 

@@ -1,8 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
-import { ErrorState } from '../../components/error-state';
 import { TabHeader } from '../../components/headers';
+import { LoadingState } from '../../components/loading-state';
 import { Screen } from '../../components/screen';
-import { Skeleton } from '../../components/skeleton';
 import type { Profile } from '../../services/api/types';
 import { refetchPersistedQueries } from '../../services/query-client';
 import { useHouseholdSync } from '../../services/sync/use-household-sync';
@@ -15,15 +14,11 @@ import { MemberNavigator } from './member-navigator';
 function LoadingScreen({ error }: { error: Error | null }): ReactNode {
   return (
     <Screen header={<TabHeader title="Crisper" />}>
-      {error ? (
-        <ErrorState
-          title="We couldn't open your kitchen"
-          error={error}
-          onRetry={() => void refetchPersistedQueries()}
-        />
-      ) : (
-        <Skeleton />
-      )}
+      <LoadingState
+        error={error}
+        errorTitle="We couldn't open your kitchen"
+        onRetry={() => void refetchPersistedQueries()}
+      />
     </Screen>
   );
 }

@@ -13,11 +13,11 @@ import { TextButton } from '../../components/text-button';
 import { READ_FAILURES } from './read-failures';
 import type { ReceiptReader } from './use-receipt-reader';
 
-export function NextPhotoCard({
-  reader: { status, readPhoto },
-}: {
+interface NextPhotoCardProps {
   reader: ReceiptReader;
-}): ReactNode {
+}
+
+export function NextPhotoCard({ reader: { status, readPhoto } }: NextPhotoCardProps): ReactNode {
   const { systemSettings } = useAdapters();
   if (status === 'reading') return <Skeleton rowCount={2} />;
 

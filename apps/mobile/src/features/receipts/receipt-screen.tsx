@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
-import { navigateBack } from '../../components/headers';
+import { navigateBack } from '../../components/navigate-back';
 import { showToast } from '../../services/toast-store';
 import { formatCount } from '../../shared/text';
 import { useMembership } from '../household/membership-context';

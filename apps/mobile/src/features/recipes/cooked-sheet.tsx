@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { RowGroup } from '../../components/card';
-import { CheckMark } from '../../components/check-mark';
-import { ListRow } from '../../components/list-row';
+import { CheckRow } from '../../components/check-row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
+import { toggleValue } from '../../shared/arrays';
 import { useToday } from '../../shared/use-today';
 import { useMembership } from '../household/membership-context';
 import { closeItems } from '../inventory/close-items';
@@ -32,12 +32,6 @@ export function CookedSheet({ suggestion, onClose }: CookedSheetProps): ReactNod
   );
   const checkedItems = items.filter(({ id }) => checkedIds.includes(id));
 
-  function toggleItem(itemId: string): void {
-    setCheckedIds((ids) =>
-      ids.includes(itemId) ? ids.filter((id) => id !== itemId) : [...ids, itemId],
-    );
-  }
-
   function markItemsUsed(): void {
     closeItems(membership, checkedItems, 'used');
     onClose();
@@ -48,14 +42,14 @@ export function CookedSheet({ suggestion, onClose }: CookedSheetProps): ReactNod
       <Text color="muted">Tick what you finished. The rest stays in your inventory.</Text>
       <RowGroup>
         {items.map((item) => (
-          <ListRow
+          <CheckRow
             key={item.id}
+            role="checkbox"
             title={item.name}
             description={`${formatQuantity(item.quantity, item.unit)} · ${describeDaysLeft(getDaysLeft(item, today))}`}
             leading={<ItemIllustration item={item} />}
-            trailing={<CheckMark isChecked={checkedItems.includes(item)} />}
             isChecked={checkedItems.includes(item)}
-            onPress={() => toggleItem(item.id)}
+            onPress={() => setCheckedIds((ids) => toggleValue(ids, item.id))}
           />
         ))}
       </RowGroup>

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
 import { ErrorState } from '../../components/error-state';
+import { LoadingState } from '../../components/loading-state';
 import { useIsOnline } from '../../services/connection';
 import { formatList } from '../../shared/text';
 import { useItems } from '../inventory/item-queries';
@@ -25,9 +26,14 @@ export function NoFoodPlaceholder(): ReactNode {
       </EmptyState>
     );
   }
-  if (error)
-    return <ErrorState title="We couldn't load your food" error={error} onRetry={refetch} />;
-  return <RecipeSkeleton />;
+  return (
+    <LoadingState
+      error={error}
+      errorTitle="We couldn't load your food"
+      onRetry={refetch}
+      skeleton={<RecipeSkeleton />}
+    />
+  );
 }
 
 interface SearchPlaceholderProps {

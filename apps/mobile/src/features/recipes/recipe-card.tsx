@@ -1,11 +1,10 @@
 import { minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAdapters } from '../../adapters/adapters-context';
 import { Card } from '../../components/card';
 import { Text } from '../../components/text';
 import { Touchable } from '../../components/touchable';
-import { showToast } from '../../services/toast-store';
+import { useOpenPage } from '../../components/use-open-page';
 import { formatCount, formatList } from '../../shared/text';
 import { spacing } from '../../shared/theme';
 import type { RecipeSuggestion } from './rank-recipes';
@@ -34,19 +33,15 @@ interface RecipeCardProps {
 }
 
 export function RecipeCard({ suggestion, onCooked }: RecipeCardProps): ReactNode {
-  const { browser } = useAdapters();
+  const openPage = useOpenPage("We couldn't open that recipe.");
   const { recipe, selectedFoods, otherFoods, missingIngredients } = suggestion;
   const facts = listFacts(suggestion);
   const usedNames = [...selectedFoods, ...otherFoods].map(({ item }) => item.name);
   const spokenLabel = [recipe.title, ...facts, `uses ${formatList(usedNames)}`].join(', ');
 
-  function openRecipe(): void {
-    browser.openPage(recipe.source_url).catch(() => showToast("We couldn't open that recipe."));
-  }
-
   return (
     <Card style={styles.card}>
-      <Touchable role="link" aria-label={spokenLabel} onPress={openRecipe}>
+      <Touchable role="link" aria-label={spokenLabel} onPress={() => openPage(recipe.source_url)}>
         <RecipeCover suggestion={suggestion} />
         <View style={styles.summary}>
           <View>

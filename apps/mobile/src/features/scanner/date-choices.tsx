@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { RowGroup } from '../../components/card';
-import { CheckMark } from '../../components/check-mark';
-import { ListRow } from '../../components/list-row';
+import { CheckRow } from '../../components/check-row';
 import { Text } from '../../components/text';
 import { formatFullDate } from '../../shared/date-format';
 import { countDaysBetween, type IsoDate } from '../../shared/dates';
@@ -27,14 +26,13 @@ export function DateChoices({ dates, selectedDate, onSelect }: DateChoicesProps)
       <View role="radiogroup" aria-label={title}>
         <RowGroup>
           {dates.map((date) => (
-            <ListRow
+            <CheckRow
               key={date}
               role="radio"
               // Always with the year, because the user compares it with the pack.
               title={formatFullDate(date)}
               description={capitalizeText(describeDaysLeft(countDaysBetween(today, date)))}
               isChecked={date === selectedDate}
-              trailing={<CheckMark isChecked={date === selectedDate} />}
               onPress={() => onSelect(date)}
             />
           ))}

@@ -1,11 +1,11 @@
 import Barcode from 'lucide-react-native/icons/barcode';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAdapters } from '../../adapters/adapters-context';
 import { RowGroup } from '../../components/card';
 import { ListRow } from '../../components/list-row';
 import { TextButton } from '../../components/text-button';
 import { Tile } from '../../components/tile';
+import { useOpenPage } from '../../components/use-open-page';
 import { sizes, spacing, useTheme } from '../../shared/theme';
 import { FoodIllustration } from '../foods/food-illustration';
 import { inferSeedKey } from '../foods/infer-category';
@@ -14,17 +14,11 @@ import type { ScanResult } from './barcode-queries';
 import { CATALOGUE_LICENCE_URL, CATALOGUE_URL } from './catalogue-links';
 
 function CatalogueCredit(): ReactNode {
-  const { browser } = useAdapters();
+  const openPage = useOpenPage();
   return (
     <View style={styles.credit}>
-      <TextButton
-        label="From Open Food Facts"
-        onPress={() => void browser.openPage(CATALOGUE_URL)}
-      />
-      <TextButton
-        label="Open Database License"
-        onPress={() => void browser.openPage(CATALOGUE_LICENCE_URL)}
-      />
+      <TextButton label="From Open Food Facts" onPress={() => openPage(CATALOGUE_URL)} />
+      <TextButton label="Open Database License" onPress={() => openPage(CATALOGUE_LICENCE_URL)} />
     </View>
   );
 }

@@ -85,6 +85,16 @@ describe('a known product', () => {
     expect(adapters.browser.openPage).toHaveBeenCalledWith('https://openfoodfacts.org');
   });
 
+  test('from the catalogue reports a link that fails to open', async () => {
+    const { adapters } = await renderScanScreen();
+    adapters.browser.openPage.mockRejectedValue(new Error('no browser is installed'));
+    await scanProduct();
+
+    await pressButton(/Open Food Facts/);
+
+    expect(screen.getByText("We couldn't open that page.")).toBeOnTheScreen();
+  });
+
   test('that the household named has no credit', async () => {
     await renderScanScreen({ data: { ...MILK, source: 'household' } });
 

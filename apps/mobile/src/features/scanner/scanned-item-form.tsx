@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import type { ReactNode } from 'react';
-import { navigateBack } from '../../components/headers';
 import { IconButton } from '../../components/icon-button';
+import { navigateBack } from '../../components/navigate-back';
 import { useMembership } from '../household/membership-context';
 import { ItemFormScreen } from '../inventory/form/item-form-screen';
 import type { ItemDraft } from '../inventory/item-writes';

@@ -1,4 +1,3 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanText from 'lucide-react-native/icons/scan-text';
 import { useState, type ReactNode } from 'react';
@@ -7,9 +6,8 @@ import type { ScannedBarcode } from '../../adapters/camera';
 import { Button } from '../../components/button';
 import { RowGroup } from '../../components/card';
 import { IconCircle } from '../../components/icon-circle';
-import { Notice } from '../../components/notice';
+import { OfflineBanner } from '../../components/offline-banner';
 import { SwitchRow } from '../../components/switch-row';
-import { useIsOnline } from '../../services/connection';
 import { showToast } from '../../services/toast-store';
 import { useIsNarrowLayout } from '../../shared/use-is-narrow-layout';
 import { BarcodeEntrySheet } from './barcode-entry-sheet';
@@ -33,19 +31,11 @@ function describeLookupFailure(errorCode: string | null): string {
 }
 
 function BarcodePanel(): ReactNode {
-  const isOnline = useIsOnline();
   const isNarrow = useIsNarrowLayout();
   const { isDateStepEnabled } = useScannerStore();
   return (
     <>
-      {!isOnline && (
-        <Notice
-          tone="grey"
-          icon={CloudOff}
-          title="Offline"
-          message="Scan as usual, then type the name"
-        />
-      )}
+      <OfflineBanner message="Scan as usual, then type the name" />
       <RowGroup>
         <SwitchRow
           title="Scan the date too"

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/button';
 import { EmptyState } from '../../components/empty-state';
-import { ErrorState } from '../../components/error-state';
 import { GroupedList, type ListGroup } from '../../components/grouped-list';
+import { LoadingState } from '../../components/loading-state';
 import { Skeleton } from '../../components/skeleton';
 import { TextButton } from '../../components/text-button';
 import type { ShoppingEntry } from '../../services/api/types';
@@ -18,10 +18,13 @@ import { describeStock, type StockIndex } from './stock';
 /** Follows the rows, because queued entries are shown even before the list has loaded. */
 function ListStatus({ list }: { list: SyncedList<ShoppingEntry> }): ReactNode {
   if (!list.isLoaded) {
-    return list.error ? (
-      <ErrorState title="We couldn't load your list" error={list.error} onRetry={list.refetch} />
-    ) : (
-      <Skeleton rowCount={4} />
+    return (
+      <LoadingState
+        error={list.error}
+        errorTitle="We couldn't load your list"
+        onRetry={list.refetch}
+        skeleton={<Skeleton rowCount={4} />}
+      />
     );
   }
   if (list.rows.length > 0) return null;

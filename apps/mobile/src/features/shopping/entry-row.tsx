@@ -15,6 +15,7 @@ import { getSeedKey } from './entry-groups';
 import { updateShoppingEntry } from './shopping-writes';
 
 const ILLUSTRATION_SIZE = 28;
+const BASKET_STROKE_WIDTH = 1.5;
 /** The space in "3 days", where a line break would suggest the amount "6, 3". */
 const SPACE_AFTER_DIGIT = /(\d) /g;
 
@@ -23,7 +24,13 @@ function EntryIllustration({ entry }: { entry: ShoppingEntry }): ReactNode {
   const seedKey = getSeedKey(entry);
   // An unrecognised entry is often not food, so Other's picture of a plate would not fit it.
   if (seedKey === 'other' && !findFood(entry.name)) {
-    return <ShoppingBasket size={ILLUSTRATION_SIZE} strokeWidth={1.5} color={colors.grey.accent} />;
+    return (
+      <ShoppingBasket
+        size={ILLUSTRATION_SIZE}
+        strokeWidth={BASKET_STROKE_WIDTH}
+        color={colors.grey.accent}
+      />
+    );
   }
   return <FoodIllustration name={entry.name} seedKey={seedKey} size={ILLUSTRATION_SIZE} />;
 }

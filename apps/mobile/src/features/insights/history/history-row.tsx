@@ -7,6 +7,7 @@ import { showToast } from '../../../services/toast-store';
 import { formatTime } from '../../../shared/date-format';
 import { spacing } from '../../../shared/theme';
 import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
+import { findMemberName } from '../../household/members';
 import { useMembership, type Membership } from '../../household/membership-context';
 import { CLOSED_STATUS_LABELS } from '../../inventory/close-items';
 import { ItemIllustration } from '../../inventory/item-illustration';
@@ -18,8 +19,8 @@ import { formatQuantity } from '../../inventory/quantity';
 function describeClosing(item: Item, { userId, household }: Membership): string {
   const label = CLOSED_STATUS_LABELS[item.status === 'discarded' ? 'discarded' : 'used'];
   if (item.closed_by === userId) return `${label} by you`;
-  const member = household.members.find(({ id }) => id === item.closed_by);
-  return member ? `${label} by ${member.display_name}` : label;
+  const memberName = findMemberName(household, item.closed_by);
+  return memberName ? `${label} by ${memberName}` : label;
 }
 
 export const HistoryRow = memo(function HistoryRow({ item }: { item: Item }): ReactNode {

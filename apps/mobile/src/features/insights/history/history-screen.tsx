@@ -1,10 +1,9 @@
 import { useMemo, type ReactNode } from 'react';
 import { Button } from '../../../components/button';
-import { ErrorState } from '../../../components/error-state';
 import { GroupedList } from '../../../components/grouped-list';
+import { LoadingState } from '../../../components/loading-state';
 import { Notice } from '../../../components/notice';
 import { Screen } from '../../../components/screen';
-import { Skeleton } from '../../../components/skeleton';
 import { getErrorMessage } from '../../../services/api/error-messages';
 import { useToday } from '../../../shared/use-today';
 import { NoClosedItems } from '../no-closed-items';
@@ -22,11 +21,10 @@ function HistoryPlaceholder({ history }: { history: History }): ReactNode {
       />
     );
   }
-  if (!history.error) return <Skeleton />;
   return (
-    <ErrorState
-      title="We couldn't load your history"
+    <LoadingState
       error={history.error}
+      errorTitle="We couldn't load your history"
       onRetry={history.loadMore}
     />
   );

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { navigateBack, StackHeader } from '../../../components/headers';
+import { StackHeader } from '../../../components/headers';
 import { IconButton } from '../../../components/icon-button';
+import { navigateBack } from '../../../components/navigate-back';
 import { Screen } from '../../../components/screen';
 import type { Item } from '../../../services/api/types';
 import { showToast } from '../../../services/toast-store';

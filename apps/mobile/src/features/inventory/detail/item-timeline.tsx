@@ -6,6 +6,7 @@ import type { Item } from '../../../services/api/types';
 import { formatDate } from '../../../shared/date-format';
 import { countDaysBetween, toIsoDate, type IsoDate } from '../../../shared/dates';
 import { createThemedStyles, radius, spacing, useTheme } from '../../../shared/theme';
+import { findMemberName } from '../../household/members';
 import { useMembership } from '../../household/membership-context';
 import { isExpired, type Urgency } from '../urgency';
 
@@ -25,7 +26,7 @@ export function ItemTimeline({ item, urgency, today }: ItemTimelineProps): React
   const { colors } = useTheme();
   const styles = useStyles();
   const { household } = useMembership();
-  const author = household.members.find(({ id }) => id === item.added_by);
+  const authorName = findMemberName(household, item.added_by);
   const addedDate = toIsoDate(new Date(item.created_at));
 
   return (
@@ -46,7 +47,7 @@ export function ItemTimeline({ item, urgency, today }: ItemTimelineProps): React
       <View style={styles.dates}>
         <View style={styles.date}>
           <Text variant="caption" color="muted">
-            {author ? `Added by ${author.display_name}` : 'Added'}
+            {authorName ? `Added by ${authorName}` : 'Added'}
           </Text>
           <Text variant="name">{formatDate(addedDate, today)}</Text>
         </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { navigateBack } from '../../../components/headers';
+import { navigateBack } from '../../../components/navigate-back';
 import { useMembership } from '../../household/membership-context';
 import { AddModeSwitch } from '../add-modes';
 import { useFilterStore } from '../filter-store';

@@ -1,7 +1,6 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { ErrorState } from '../../../components/error-state';
+import { LoadingState } from '../../../components/loading-state';
 import { Screen } from '../../../components/screen';
-import { Skeleton } from '../../../components/skeleton';
 import type { Item } from '../../../services/api/types';
 import type { SyncedList } from '../../../services/sync/synced-list';
 import { toggleValue } from '../../../shared/arrays';
@@ -38,15 +37,11 @@ export function ItemListScreen({
   if (!list.isLoaded) {
     return (
       <Screen header={header}>
-        {list.error ? (
-          <ErrorState
-            title="We couldn't load your food"
-            error={list.error}
-            onRetry={list.refetch}
-          />
-        ) : (
-          <Skeleton />
-        )}
+        <LoadingState
+          error={list.error}
+          errorTitle="We couldn't load your food"
+          onRetry={list.refetch}
+        />
       </Screen>
     );
   }

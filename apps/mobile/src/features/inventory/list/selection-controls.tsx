@@ -36,13 +36,12 @@ export function SelectionHeader({
   );
 }
 
-export function SelectionFooter({
-  items,
-  onDone,
-}: {
+interface SelectionFooterProps {
   items: Item[];
   onDone: () => void;
-}): ReactNode {
+}
+
+export function SelectionFooter({ items, onDone }: SelectionFooterProps): ReactNode {
   const membership = useMembership();
   const [isChoosingLocation, setIsChoosingLocation] = useState(false);
 

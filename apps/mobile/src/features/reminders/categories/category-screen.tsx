@@ -1,18 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
-import { Redirect, router } from 'expo-router';
+import { Redirect, router, useNavigation } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button } from '../../../components/button';
-import { ConfirmDialog } from '../../../components/confirm-dialog';
 import { StackHeader } from '../../../components/headers';
 import { IconButton } from '../../../components/icon-button';
-import { Notice } from '../../../components/notice';
+import { RequestDialog } from '../../../components/request-dialog';
 import { Screen } from '../../../components/screen';
 import { useDiscardGuard } from '../../../components/use-discard-guard';
-import { getErrorCode } from '../../../services/api/api-error';
-import { getErrorMessage } from '../../../services/api/error-messages';
+import { useFormRequest } from '../../../components/use-form-request';
 import type { Category } from '../../../services/api/types';
 import { pickChangedFields } from '../../../services/sync/write';
 import { showToast } from '../../../services/toast-store';
@@ -34,25 +31,19 @@ interface DeleteCategoryButtonProps {
 function DeleteCategoryButton({ category, onDeleted }: DeleteCategoryButtonProps): ReactNode {
   const otherCategory = getCategoryBySeedKey(useMembership().categories, 'other');
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useMutation({ mutationFn: deleteCategory });
   if (category.id === otherCategory.id) return null;
 
   return (
     <>
       <IconButton icon={Trash} label="Delete" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
-        <ConfirmDialog
+        <RequestDialog
           title={`Delete ${category.name}?`}
           message={`Anything in it moves to ${otherCategory.name}, for everyone at home.`}
           confirmLabel="Delete category"
           isDestructive
-          isLoading={deletion.isPending}
-          errorMessage={deletion.error ? getErrorMessage(deletion.error) : undefined}
-          onConfirm={() => deletion.mutate(category, { onSuccess: onDeleted })}
-          onCancel={() => {
-            setIsConfirming(false);
-            if (deletion.isError) deletion.reset();
-          }}
+          sendRequest={() => deleteCategory(category).then(onDeleted)}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </>
@@ -60,31 +51,28 @@ function DeleteCategoryButton({ category, onDeleted }: DeleteCategoryButtonProps
 }
 
 function CategoryForm({ category }: { category: Category | undefined }): ReactNode {
-  const { control, formState, handleSubmit, setError } = useForm({
+  const navigation = useNavigation();
+  const form = useForm({
     resolver: zodResolver(categoryFormSchema),
     defaultValues: buildCategoryFormValues(category),
   });
-  const { discardDialog, saveOnce } = useDiscardGuard(formState.isDirty);
-  const { mutate: saveCategory, isPending } = useMutation({
-    mutationFn: (draft: CategoryDraft) =>
-      category
-        ? updateCategory(category, pickChangedFields(category, draft))
-        : createCategory(draft),
-    onError: (error) => {
-      const fieldName = getErrorCode(error) === 'category_name_taken' ? 'name' : 'root';
-      setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
-    },
-  });
-  const requestError = formState.errors.root?.message;
+  const { discardDialog, saveOnce } = useDiscardGuard(form.formState.isDirty);
 
   function closeForm(toastMessage: string): void {
     showToast(toastMessage);
-    saveOnce(() => router.dismissTo('/reminders'));
+    // The user may have gone back during the request.
+    if (navigation.isFocused()) saveOnce(() => router.dismissTo('/reminders'));
   }
 
-  const submitForm = handleSubmit((draft) =>
-    saveCategory(draft, { onSuccess: () => closeForm(`${draft.name} saved`) }),
-  );
+  async function saveCategory(draft: CategoryDraft): Promise<void> {
+    if (category) await updateCategory(category, pickChangedFields(category, draft));
+    else await createCategory(draft);
+    closeForm(`${draft.name} saved`);
+  }
+
+  const { submitForm, isSubmitting, errorNotice } = useFormRequest(form, saveCategory, {
+    category_name_taken: 'name',
+  });
   const deleteButton = category && (
     <DeleteCategoryButton
       category={category}
@@ -98,12 +86,12 @@ function CategoryForm({ category }: { category: Category | undefined }): ReactNo
       header={<StackHeader title={title} exit="close" action={deleteButton} />}
       footer={
         <>
-          {requestError !== undefined && <Notice tone="red" message={requestError} />}
-          <Button label="Save" isLoading={isPending} onPress={() => void submitForm()} />
+          {errorNotice}
+          <Button label="Save" isLoading={isSubmitting} onPress={submitForm} />
         </>
       }
     >
-      <CategoryFields control={control} category={category} />
+      <CategoryFields control={form.control} category={category} />
       {discardDialog}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildHousehold, buildItem, HOUSEHOLD_ID } from '../../../../testing/factories';
 import { FakeServer } from '../../../../testing/fake-server';
@@ -145,6 +145,18 @@ describe('category form', () => {
     await pressButton('Save');
 
     expect(screen.getByRole('button', { name: 'More days for Snacks' })).toBeOnTheScreen();
+  });
+
+  test('a double tap on Save sends one request', async () => {
+    const { server } = await renderApp({ url: '/categories/new', server: createServer() });
+    await fillField('Name', 'Snacks');
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+    await settleApp();
+
+    expect(server.getRequests('POST /categories')).toHaveLength(1);
   });
 
   test('an edit sends only the changed fields', async () => {

@@ -13,9 +13,11 @@ import type { Category } from '../../../services/api/types';
 import { formatCount } from '../../../shared/text';
 import { radius, sizes, spacing, useTheme } from '../../../shared/theme';
 import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
+import { getOwnerName } from '../../household/members';
 import { useMembership } from '../../household/membership-context';
 import { CategoryIllustration } from '../../inventory/category-illustration';
-import { describeReminderDays, ReminderDaysStepper } from './reminder-days-stepper';
+import { describeReminderDays } from './reminder-days';
+import { ReminderDaysStepper } from './reminder-days-stepper';
 
 function describeShelfLife(category: Category): string {
   return `Keeps ${formatCount(category.default_shelf_days, 'day')}`;
@@ -61,7 +63,6 @@ function EditableCategoryRow({ category }: { category: Category }): ReactNode {
 
 export function CategoryTable(): ReactNode {
   const { categories, household, isOwner } = useMembership();
-  const owner = household.members.find(({ id }) => id === household.owner_id);
   const CategoryRow = isOwner ? EditableCategoryRow : ReadOnlyCategoryRow;
 
   return (
@@ -70,7 +71,7 @@ export function CategoryTable(): ReactNode {
         <Text variant="caption" color="muted">
           {isOwner
             ? 'How early food turns orange, for everyone at home.'
-            : `Only ${owner?.display_name ?? 'the owner'} can change these.`}
+            : `Only ${getOwnerName(household)} can change these.`}
         </Text>
         <RowGroup>
           {categories.map((category) => (

@@ -7,15 +7,10 @@ import { Text } from '../../../components/text';
 import type { Category } from '../../../services/api/types';
 import { formatCount } from '../../../shared/text';
 import { createThemedStyles, radius, spacing } from '../../../shared/theme';
-import { MAX_REMINDER_DAYS, setReminderDays } from './reminder-days';
+import { describeReminderDays, MAX_REMINDER_DAYS, setReminderDays } from './reminder-days';
 
 /** Fits "30 days", so that the buttons do not move as the value changes. */
 const VALUE_MIN_WIDTH = 54;
-
-/** Returns "On the day" or "3 days before". */
-export function describeReminderDays(reminderDays: number): string {
-  return reminderDays === 0 ? 'On the day' : `${formatCount(reminderDays, 'day')} before`;
-}
 
 export function ReminderDaysStepper({ category }: { category: Category }): ReactNode {
   const styles = useStyles();

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { getErrorMessage } from '../../../services/api/error-messages';
 import type { Category } from '../../../services/api/types';
 import { showToast } from '../../../services/toast-store';
+import { formatCount } from '../../../shared/text';
 import { updateCategory } from './category-queries';
 
 export const MAX_REMINDER_DAYS = 30;
@@ -39,4 +40,9 @@ export function usePendingReminderDays(categories: Category[] | undefined): Cate
       })),
     [categories, pendingDays],
   );
+}
+
+/** Returns "On the day" or "3 days before". */
+export function describeReminderDays(reminderDays: number): string {
+  return reminderDays === 0 ? 'On the day' : `${formatCount(reminderDays, 'day')} before`;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { navigateBack } from '../../../components/headers';
+import { navigateBack } from '../../../components/navigate-back';
 import type { ShoppingEntry } from '../../../services/api/types';
 import { useShoppingEntries } from '../shopping-queries';
 

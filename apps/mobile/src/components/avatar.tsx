@@ -1,14 +1,7 @@
 import type { ReactNode } from 'react';
-import { Text } from '../../components/text';
-import { Tile } from '../../components/tile';
-import { radius, sizes, type Tone } from '../../shared/theme';
-
-const MEMBER_TONES: Tone[] = ['orange', 'green', 'blue', 'red'];
-
-/** Returns a tint that differs from those of the members before and after `memberIndex`. */
-export function getMemberTone(memberIndex: number): Tone {
-  return MEMBER_TONES[memberIndex % MEMBER_TONES.length] ?? 'brand';
-}
+import { Text } from './text';
+import { Tile } from './tile';
+import { radius, sizes, type Tone } from '../shared/theme';
 
 interface AvatarProps {
   name: string;
