@@ -5,6 +5,7 @@ import type {
   ServerEvent,
   ShoppingEntry,
 } from '../src/services/api/types';
+import { roundQuantity } from '../src/shared/rounding';
 import { buildErrorResponse, type FakeResponse } from './fake-transport';
 
 /** The two synced lists of one household, with the server's revisions and events. */
@@ -49,7 +50,7 @@ export class FakeStore {
 
     if (!item || quantity >= item.quantity) return this.updateItem(itemId, changes);
     return this.buildResponse([
-      this.saveItem({ ...item, quantity: Number((item.quantity - quantity).toFixed(3)) }),
+      this.saveItem({ ...item, quantity: roundQuantity(item.quantity - quantity) }),
       this.saveItem({ ...item, ...changes, id: split.id, quantity }),
     ]);
   }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createRequiredTextSchema, describeMaxLength } from '../../shared/text-schemas';
 
 const MAX_DISPLAY_NAME_LENGTH = 40;
 const MIN_PASSWORD_LENGTH = 8;
@@ -15,15 +16,12 @@ export const emailSchema = z
   .min(1, 'Enter your email')
   .regex(EMAIL_ADDRESS, 'Enter an email like name@example.com');
 
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter your name')
-  .max(MAX_DISPLAY_NAME_LENGTH, `Use ${MAX_DISPLAY_NAME_LENGTH} characters or fewer`);
+export const displayNameSchema = createRequiredTextSchema(
+  MAX_DISPLAY_NAME_LENGTH,
+  'Enter your name',
+);
 
-const passwordSchema = z
-  .string()
-  .max(MAX_PASSWORD_LENGTH, `Use ${MAX_PASSWORD_LENGTH} characters or fewer`);
+const passwordSchema = z.string().max(MAX_PASSWORD_LENGTH, describeMaxLength(MAX_PASSWORD_LENGTH));
 
 export const currentPasswordSchema = passwordSchema.min(1, 'Enter your password');
 

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
 import type { TokenStorage } from '../../adapters/token-storage';
 import { getErrorCode } from '../../services/api/api-error';
-import { apiClient } from '../../services/api/client';
+import { apiClient, formatBearerToken } from '../../services/api/client';
 import { useIsOnline } from '../../services/connection';
 
 async function readPendingTokens(tokenStorage: TokenStorage): Promise<string[]> {
@@ -19,7 +19,7 @@ async function readPendingTokens(tokenStorage: TokenStorage): Promise<string[]> 
 async function revokeToken(token: string): Promise<boolean> {
   try {
     await apiClient.post('/auth/logout', undefined, {
-      headers: { Authorization: `Bearer ${token}` },
+      headers: { Authorization: formatBearerToken(token) },
     });
     return true;
   } catch (error) {

@@ -1,5 +1,5 @@
 import type { TokenStorage } from '../../adapters/token-storage';
-import { apiClient } from '../../services/api/client';
+import { apiClient, formatBearerToken } from '../../services/api/client';
 import type { Profile } from '../../services/api/types';
 import { queryClient, queryKeys } from '../../services/query-client';
 import { endSession, getSession, startSession } from '../../services/session-store';
@@ -13,7 +13,7 @@ import { enqueueLogout } from './pending-logouts';
  */
 export async function openSession(token: string): Promise<void> {
   const [profileResult] = await Promise.allSettled([
-    apiClient.get<Profile>('/profile', { headers: { Authorization: `Bearer ${token}` } }),
+    apiClient.get<Profile>('/profile', { headers: { Authorization: formatBearerToken(token) } }),
   ]);
 
   // An email link can replace one user's session with another's, without a sign-out in between.

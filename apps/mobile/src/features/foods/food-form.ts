@@ -1,6 +1,6 @@
-import { type Food, getPlainName } from './food';
+import type { SeedKey } from '../../services/api/types';
+import { DEFAULT_FREEZER_DAYS, DEFAULT_THAWED_DAYS, getPlainName, type Food } from './food';
 import { findHeadTerm } from './head-term';
-import type { SeedKey } from './seed-categories';
 import { tokenizeText } from './tokenize';
 
 interface FoodForm {
@@ -11,9 +11,6 @@ interface FoodForm {
   sourceSeedKeys: SeedKey[];
   getStorage: (food: Food) => Pick<Food, 'seedKey' | 'location' | 'shelfDays'>;
 }
-
-const DEFAULT_FREEZER_DAYS = 90;
-const THAWED_DAYS = 1;
 
 /** Cooked food keeps for days, whatever it kept for in its packet. */
 function createCookedForm(adjective: string, sourceSeedKeys: SeedKey[]): FoodForm {
@@ -38,7 +35,10 @@ const FOOD_FORMS: FoodForm[] = [
     getStorage: ({ shelfDays }) => ({
       seedKey: 'frozen',
       location: 'freezer',
-      shelfDays: { freezer: shelfDays.freezer ?? DEFAULT_FREEZER_DAYS, fridge: THAWED_DAYS },
+      shelfDays: {
+        freezer: shelfDays.freezer ?? DEFAULT_FREEZER_DAYS,
+        fridge: DEFAULT_THAWED_DAYS,
+      },
     }),
   },
   {

@@ -1,8 +1,9 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
+import type { SeedKey } from '../../services/api/types';
 import { findFood } from './find-food';
 import { Illustration } from './illustration';
-import { SEED_CATEGORY_ILLUSTRATIONS, type SeedKey } from './seed-categories';
+import { SEED_CATEGORY_ILLUSTRATIONS } from './seed-categories';
 
 interface FoodIllustrationProps {
   /** Any text that a user or a shop gave the food. */
@@ -22,7 +23,7 @@ export function FoodIllustration({
   size,
 }: FoodIllustrationProps): ReactNode {
   // Holds the address, not a flag, because a list recycles this component for other items.
-  const [failedImageUrl, setFailedImageUrl] = useState<string>();
+  const [failedImageUrl, setFailedImageUrl] = useState<string | null>(null);
 
   if (imageUrl && imageUrl !== failedImageUrl) {
     return (

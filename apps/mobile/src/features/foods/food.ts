@@ -1,7 +1,9 @@
+import type { SeedKey, StorageLocation } from '../../services/api/types';
 import type { IllustrationName } from './illustration-icons';
-import type { SeedKey } from './seed-categories';
 
-type FoodLocation = 'fridge' | 'freezer' | 'pantry';
+/** Shelf lives for a food that has no figure of its own. */
+export const DEFAULT_FREEZER_DAYS = 90;
+export const DEFAULT_THAWED_DAYS = 1;
 
 /**
  * Decides which food a text names when it mentions several. In ascending precedence: a flavour
@@ -19,10 +21,10 @@ export interface Food {
   genericName?: string;
   role: FoodRole;
   seedKey: SeedKey;
-  location: FoodLocation;
+  location: StorageLocation;
   illustration: IllustrationName;
   /** Days from purchase, or from opening for `opened`. An unsuitable location has no entry. */
-  shelfDays: Partial<Record<FoodLocation | 'opened', number>>;
+  shelfDays: Partial<Record<StorageLocation | 'opened', number>>;
 }
 
 /** Returns the name that all varieties of a food share: "Milk" for both Whole milk and Milk. */

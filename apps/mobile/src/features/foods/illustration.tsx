@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
-import { parse, SvgAst, type JsxAST } from 'react-native-svg';
+import { parse, SvgAst } from 'react-native-svg';
+import { memoizeByString } from '../../shared/memoize';
 import { ILLUSTRATION_ICONS, type IllustrationName } from './illustration-icons';
 
 interface IllustrationProps {
@@ -7,16 +8,10 @@ interface IllustrationProps {
   size: number;
 }
 
-const syntaxTreesByName = new Map<IllustrationName, JsxAST | null>();
-
-function getSyntaxTree(name: IllustrationName): JsxAST | null {
-  // Every icon of the set is drawn on a 32 × 32 grid.
-  const syntaxTree =
-    syntaxTreesByName.get(name) ??
-    parse(`<svg viewBox="0 0 32 32">${ILLUSTRATION_ICONS[name].body}</svg>`);
-  syntaxTreesByName.set(name, syntaxTree);
-  return syntaxTree;
-}
+// Every icon of the set is drawn on a 32 × 32 grid.
+const getSyntaxTree = memoizeByString((name: IllustrationName) =>
+  parse(`<svg viewBox="0 0 32 32">${ILLUSTRATION_ICONS[name].body}</svg>`),
+);
 
 /** A decorative picture, hidden from screen readers. */
 export const Illustration = memo(function Illustration({

@@ -1,10 +1,11 @@
+import type { SeedKey } from '../../services/api/types';
 import categoryCues from './data/category-cues.json';
 import { findFood } from './find-food';
 import type { Food } from './food';
 import { FOOD_TERMS } from './food-terms';
 import { isNonFood } from './non-food';
 import { createPhraseIndex, findPhrases } from './phrase-index';
-import { SEED_CATEGORY_NAMES, type SeedCategoryName, type SeedKey } from './seed-categories';
+import { SEED_CATEGORY_NAMES, type SeedCategoryName } from './seed-categories';
 import { tokenizeText } from './tokenize';
 import { isTypoOf } from './typo';
 

@@ -1,7 +1,8 @@
+import { groupByKey } from '../../shared/arrays';
 import { foldText } from '../../shared/text';
 import commonFoodNames from './data/common-foods.json';
 import { findFood } from './find-food';
-import { type Food, getPlainName } from './food';
+import { getPlainName, type Food } from './food';
 import { FOOD_TERMS, type FoodTerm } from './food-terms';
 import { tokenizeText } from './tokenize';
 import { isTypoOf } from './typo';
@@ -51,13 +52,7 @@ function listEntries({ term, kind, food }: FoodTerm): SearchEntry[] {
 
 function buildSearchIndex(): Map<string, SearchEntry[]> {
   const entries = FOOD_TERMS.flatMap(listEntries).sort((first, second) => first.rank - second.rank);
-  const entriesByInitial = new Map<string, SearchEntry[]>();
-  for (const entry of entries) {
-    const bucket = entriesByInitial.get(entry.text.charAt(0)) ?? [];
-    bucket.push(entry);
-    entriesByInitial.set(entry.text.charAt(0), bucket);
-  }
-  return entriesByInitial;
+  return groupByKey(entries, ({ text }) => text.charAt(0));
 }
 
 // Built on the first search, to keep it out of start-up.

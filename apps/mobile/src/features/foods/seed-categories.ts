@@ -1,3 +1,4 @@
+import type { SeedKey } from '../../services/api/types';
 import type { IllustrationName } from './illustration-icons';
 
 /** The name that each seeded category has until the household renames it. */
@@ -12,9 +13,8 @@ export const SEED_CATEGORY_NAMES = {
   dry_goods: 'Dry goods',
   drinks: 'Drinks',
   other: 'Other',
-} as const;
+} as const satisfies Record<SeedKey, string>;
 
-export type SeedKey = keyof typeof SEED_CATEGORY_NAMES;
 export type SeedCategoryName = (typeof SEED_CATEGORY_NAMES)[SeedKey];
 
 export const SEED_KEYS_BY_NAME = Object.fromEntries(

@@ -1,3 +1,4 @@
+import { memoizeByString } from '../../shared/memoize';
 import { foldText } from '../../shared/text';
 import spellings from './data/spellings.json';
 
@@ -17,8 +18,6 @@ const SPELLINGS = new Map(Object.entries(spellings));
 /** Plurals that name a food although their singular is an adjective or a different food. */
 const INVARIANT_WORDS = new Set(['greens', 'crisps', 'sweets', 'chips', 'franks', 'wraps']);
 
-const tokensByWord = new Map<string, string>();
-
 function stemWord(word: string): string {
   if (INVARIANT_WORDS.has(word)) {
     return word;
@@ -26,14 +25,7 @@ function stemWord(word: string): string {
   return word.replace(PLURAL_ENDING, '$1').replace(RESIDUAL_E, '$1').replace(FINAL_Y, 'i');
 }
 
-function getToken(word: string): string {
-  let token = tokensByWord.get(word);
-  if (token === undefined) {
-    token = stemWord(SPELLINGS.get(word) ?? word);
-    tokensByWord.set(word, token);
-  }
-  return token;
-}
+const getToken = memoizeByString((word) => stemWord(SPELLINGS.get(word) ?? word));
 
 /**
  * Splits text into tokens that are equal across case, accents, plurals and regional spellings.

@@ -84,7 +84,9 @@ export function InventoryScreen(): ReactNode {
   const hasItems = list.rows.length > 0;
 
   // A tab unmounts only with the membership, and the next member must not inherit this search.
-  useEffect(() => resetFilterStore, []);
+  useEffect(() => {
+    return () => resetFilterStore();
+  }, []);
 
   return (
     <ItemListScreen

@@ -1,4 +1,5 @@
 import type { Category, Item } from '../../services/api/types';
+import { groupByKey } from '../../shared/arrays';
 import type { IsoDate } from '../../shared/dates';
 import { getCategoryById } from '../household/categories';
 import { getFoldedTexts } from './item-search';
@@ -27,16 +28,13 @@ export function groupByCategory(
   items: readonly Item[],
   categories: readonly Category[],
 ): ItemSection[] {
-  const sections = new Map(
-    categories.map((category): [Category, ItemSection] => [
-      category,
-      { title: category.name, items: [] },
-    ]),
+  const itemsByCategory = groupByKey(items, (item) =>
+    getCategoryById(categories, item.category_id),
   );
-  for (const item of items) {
-    sections.get(getCategoryById(categories, item.category_id))?.items.push(item);
-  }
-  return [...sections.values()];
+  return categories.map((category) => ({
+    title: category.name,
+    items: itemsByCategory.get(category) ?? [],
+  }));
 }
 
 export function groupByDeadline(items: readonly Item[], today: IsoDate): ItemSection[] {

@@ -6,6 +6,7 @@ import { PERSISTED_QUERY_OPTIONS, queryKeys } from '../../services/query-client'
 import { useSyncedList, type SyncedList } from '../../services/sync/synced-list';
 import { useToday } from '../../shared/use-today';
 import { useMembership } from '../household/membership-context';
+import { mergeClosedItems } from './item-history';
 import { sortByExpiry } from './item-order';
 import { isExpiringSoon } from './urgency';
 
@@ -28,21 +29,6 @@ export function useExpiringItems(): SyncedList<Item> {
     [list.rows, categories, today],
   );
   return { ...list, rows };
-}
-
-export function getClosingTime(item: Item): number {
-  return Date.parse(item.closed_at ?? item.updated_at);
-}
-
-/** Returns closed items, newest first. `syncedItems` holds those closed or restored since the fetch. */
-export function mergeClosedItems(
-  fetchedItems: readonly Item[],
-  syncedItems: readonly Item[],
-): Item[] {
-  const itemsById = new Map([...fetchedItems, ...syncedItems].map((item) => [item.id, item]));
-  return [...itemsById.values()]
-    .filter((item) => item.status !== 'active')
-    .sort((first, second) => getClosingTime(second) - getClosingTime(first));
 }
 
 /** Returns the latest used or thrown away items, newest first, with queued writes applied. */

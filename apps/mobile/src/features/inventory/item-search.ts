@@ -1,4 +1,5 @@
 import type { Item, StorageLocation } from '../../services/api/types';
+import { memoizeByObject } from '../../shared/memoize';
 import { foldText } from '../../shared/text';
 
 export interface ItemFilter {
@@ -10,16 +11,10 @@ export interface ItemFilter {
 }
 
 // Unicode normalisation is a native call in Hermes, too slow to repeat for every row and keystroke.
-const foldedTextsByItem = new WeakMap<Item, { name: string; brand: string }>();
-
-export function getFoldedTexts(item: Item): { name: string; brand: string } {
-  let foldedTexts = foldedTextsByItem.get(item);
-  if (!foldedTexts) {
-    foldedTexts = { name: foldText(item.name), brand: foldText(item.brand ?? '') };
-    foldedTextsByItem.set(item, foldedTexts);
-  }
-  return foldedTexts;
-}
+export const getFoldedTexts = memoizeByObject(({ name, brand }: Item) => ({
+  name: foldText(name),
+  brand: foldText(brand ?? ''),
+}));
 
 function containsWord(item: Item, foldedWord: string): boolean {
   const { name, brand } = getFoldedTexts(item);

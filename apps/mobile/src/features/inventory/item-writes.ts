@@ -10,8 +10,9 @@ import type {
 } from '../../services/api/types';
 import { getNextTimestamp, type Write } from '../../services/sync/write';
 import { enqueueWrites, type SyncScope } from '../../services/sync/write-queue';
+import { splitIntoBatches } from '../../shared/arrays';
+import { roundQuantity } from '../../shared/rounding';
 import { formatCount } from '../../shared/text';
-import { roundQuantity } from './quantity';
 
 export const MAX_BATCH_SIZE = 200;
 
@@ -100,10 +101,9 @@ function getPreviousValues(item: Item, changes: ItemChanges): ItemChanges {
 
 /** Returns the new items, in the order of `drafts`. */
 export function addItems(scope: SyncScope, drafts: ItemDraft[]): Item[] {
-  const writes: Write<'items'>[] = [];
-  for (let startIndex = 0; startIndex < drafts.length; startIndex += MAX_BATCH_SIZE) {
-    writes.push(buildCreateWrite(scope, drafts.slice(startIndex, startIndex + MAX_BATCH_SIZE)));
-  }
+  const writes = splitIntoBatches(drafts, MAX_BATCH_SIZE).map((batch) =>
+    buildCreateWrite(scope, batch),
+  );
   enqueueWrites(scope, writes);
   return writes.flatMap((write) => write.inserts ?? []);
 }

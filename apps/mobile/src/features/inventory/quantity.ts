@@ -2,7 +2,6 @@ import type { Unit } from '../../services/api/types';
 import { formatNumber } from '../../shared/number-format';
 
 export const MAX_QUANTITY = 9999;
-const QUANTITY_DECIMALS = 3;
 
 interface UnitDefinition {
   value: Unit;
@@ -19,11 +18,6 @@ export const UNITS: Record<Unit, UnitDefinition> = {
   ml: { value: 'ml', symbol: 'ml', singularName: 'millilitre', step: 50 },
   l: { value: 'l', symbol: 'L', singularName: 'litre', step: 0.5 },
 };
-
-/** Rounds to the precision that the server stores, so that 1 - 0.7 equals 0.3. */
-export function roundQuantity(quantity: number): number {
-  return Number(quantity.toFixed(QUANTITY_DECIMALS));
-}
 
 /** Returns the next multiple of the unit's step above or below `quantity`. */
 export function stepQuantity(quantity: number, unit: Unit, direction: 1 | -1): number {

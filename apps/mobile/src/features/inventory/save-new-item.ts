@@ -2,8 +2,12 @@ import type { SyncScope } from '../../services/sync/write-queue';
 import { showToast } from '../../services/toast-store';
 import { addItems, type ItemDraft } from './item-writes';
 
-/** Adds one item, and says where it went. */
+export function describeAddedItem({ name, location }: ItemDraft): string {
+  return `${name} added to the ${location}`;
+}
+
+/** Adds one item, and shows a toast with its location. */
 export function saveNewItem(scope: SyncScope, draft: ItemDraft): void {
   addItems(scope, [draft]);
-  showToast(`${draft.name} added to the ${draft.location}`);
+  showToast(describeAddedItem(draft));
 }

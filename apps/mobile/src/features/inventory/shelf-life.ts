@@ -1,7 +1,5 @@
 import type { Category, StorageLocation } from '../../services/api/types';
-import type { Food } from '../foods/food';
-
-export const DEFAULT_FREEZER_DAYS = 90;
+import { DEFAULT_FREEZER_DAYS, type Food } from '../foods/food';
 
 interface StorageConditions {
   food: Food | undefined;

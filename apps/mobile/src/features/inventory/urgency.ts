@@ -16,6 +16,17 @@ export function getUrgency(daysLeft: number | null, reminderDays: number): Urgen
   return daysLeft <= reminderDays ? 'orange' : 'green';
 }
 
+export function getItemUrgency(
+  item: Item,
+  categories: readonly Category[],
+  today: IsoDate,
+): Urgency {
+  return getUrgency(
+    getDaysLeft(item, today),
+    getCategoryById(categories, item.category_id).reminder_days,
+  );
+}
+
 export function isExpired(item: Pick<Item, 'expiry_date'>, today: IsoDate): boolean {
   return item.expiry_date !== null && item.expiry_date < today;
 }
@@ -26,8 +37,7 @@ export function isExpiringSoon(
   categories: readonly Category[],
   today: IsoDate,
 ): boolean {
-  const category = getCategoryById(categories, item.category_id);
-  const urgency = getUrgency(getDaysLeft(item, today), category.reminder_days);
+  const urgency = getItemUrgency(item, categories, today);
   return urgency === 'red' || urgency === 'orange';
 }
 

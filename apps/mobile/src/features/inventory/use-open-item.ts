@@ -11,6 +11,9 @@ interface OpenItem {
 
 export function useOpenItem(itemId: string): OpenItem {
   const activeItem = useItems().rows.find(({ id }) => id === itemId);
-  const [retainedItem, setRetainedItem] = useState<Item>();
-  return { item: retainedItem ?? activeItem, retainItem: () => setRetainedItem(activeItem) };
+  const [retainedItem, setRetainedItem] = useState<Item | null>(null);
+  return {
+    item: retainedItem ?? activeItem,
+    retainItem: () => setRetainedItem(activeItem ?? null),
+  };
 }

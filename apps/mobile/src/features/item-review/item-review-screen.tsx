@@ -57,7 +57,9 @@ export function ItemReviewScreen({
   const selectedRows = rows.filter((row) => row.isSelected);
   const isSelectionEmpty = selectedRows.length === 0;
 
-  useEffect(() => resetRowEditor, []);
+  useEffect(() => {
+    return () => resetRowEditor();
+  }, []);
 
   function appendRow(draft: ItemDraft): void {
     const row = createReviewRow(toRowValues(draft, {}, context));

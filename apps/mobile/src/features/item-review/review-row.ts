@@ -34,10 +34,13 @@ export function toRowValues(
   context: SuggestionContext,
 ): RowValues {
   const details = { category_id, location, expiry_date };
+  let values: RowValues = otherValues;
   // In this order, because each suggestion depends on the details before it.
-  return (['category_id', 'location', 'expiry_date'] as const).reduce<RowValues>((values, name) => {
+  for (const fieldName of ['category_id', 'location', 'expiry_date'] as const) {
     const isSuggested =
-      !(name in previousValues) && suggestItemDetails(values, context)[name] === details[name];
-    return isSuggested ? values : { ...values, [name]: details[name] };
-  }, otherValues);
+      !(fieldName in previousValues) &&
+      suggestItemDetails(values, context)[fieldName] === details[fieldName];
+    if (!isSuggested) values = { ...values, [fieldName]: details[fieldName] };
+  }
+  return values;
 }

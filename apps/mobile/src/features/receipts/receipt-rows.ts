@@ -1,9 +1,10 @@
 import type { Category } from '../../services/api/types';
+import { roundPrice, roundQuantity } from '../../shared/rounding';
 import { inferSeedKey } from '../foods/infer-category';
 import { SEED_KEYS_BY_NAME } from '../foods/seed-categories';
 import { getCategoryBySeedKey } from '../household/categories';
 import { MAX_NAME_LENGTH } from '../inventory/form/item-form-schema';
-import { MAX_QUANTITY, roundQuantity } from '../inventory/quantity';
+import { MAX_QUANTITY } from '../inventory/quantity';
 import {
   changeRowValues,
   createReviewRow,
@@ -37,7 +38,7 @@ function sumValues(
   const quantity = roundQuantity((first.quantity ?? 1) + (second.quantity ?? 1));
   if (typeof first.price !== 'number' || typeof second.price !== 'number')
     return { quantity, price: null };
-  return { quantity, price: Number((first.price + second.price).toFixed(2)) };
+  return { quantity, price: roundPrice(first.price + second.price) };
 }
 
 function canMergeValues(first: RowValues, second: RowValues): boolean {
@@ -51,10 +52,18 @@ function canMergeValues(first: RowValues, second: RowValues): boolean {
 
 /** Appends `newRows` to `rows`, and merges each repeat into the row that it repeats. */
 export function appendReceiptRows(rows: ReviewRow[], newRows: ReviewRow[]): ReviewRow[] {
-  return newRows.reduce((mergedRows, newRow) => {
-    const repeatedRow = mergedRows.find((row) => canMergeValues(row.values, newRow.values));
-    if (!repeatedRow) return [...mergedRows, newRow];
-    const mergedRow = changeRowValues(repeatedRow, sumValues(repeatedRow.values, newRow.values));
-    return mergedRows.map((row) => (row === repeatedRow ? mergedRow : row));
-  }, rows);
+  const mergedRows = [...rows];
+  for (const newRow of newRows) {
+    const index = mergedRows.findIndex((row) => canMergeValues(row.values, newRow.values));
+    const repeatedRow = mergedRows[index];
+    if (repeatedRow) {
+      mergedRows[index] = changeRowValues(
+        repeatedRow,
+        sumValues(repeatedRow.values, newRow.values),
+      );
+    } else {
+      mergedRows.push(newRow);
+    }
+  }
+  return mergedRows;
 }

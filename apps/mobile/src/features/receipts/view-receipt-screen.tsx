@@ -9,7 +9,7 @@ import { StackHeader } from '../../components/headers';
 import { IconButton } from '../../components/icon-button';
 import { Screen } from '../../components/screen';
 import { Skeleton } from '../../components/skeleton';
-import { API_URL } from '../../services/api/client';
+import { API_URL, formatBearerToken } from '../../services/api/client';
 import { useSession } from '../../services/session-store';
 import { radius, sizes, spacing } from '../../shared/theme';
 import { MissingItemScreen } from '../inventory/missing-item-screen';
@@ -26,7 +26,7 @@ function ReceiptPhotoScreen({ path, token }: { path: string; token: string }): R
   const [photo, setPhoto] = useState<PhotoState>({ step: 'loading' });
   const [isZoomed, setIsZoomed] = useState(false);
   const imageSource = useMemo(
-    () => ({ uri: API_URL + path, headers: { Authorization: `Bearer ${token}` } }),
+    () => ({ uri: API_URL + path, headers: { Authorization: formatBearerToken(token) } }),
     [path, token],
   );
   const fittedWidth = Math.min(useWindowDimensions().width, sizes.maxContentWidth) - 2 * spacing.lg;

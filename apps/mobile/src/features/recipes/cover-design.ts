@@ -1,8 +1,8 @@
+import type { SeedKey } from '../../services/api/types';
 import type { Tone } from '../../shared/theme';
 import type { IllustrationName } from '../foods/illustration-icons';
 import { findMentions } from '../foods/mentions';
 import { createPhraseIndex, findPhrases } from '../foods/phrase-index';
-import type { SeedKey } from '../foods/seed-categories';
 import { tokenizeText } from '../foods/tokenize';
 import dishes from './data/dishes.json';
 import type { Ingredient } from './ingredients';

@@ -1,6 +1,7 @@
 import { capitalizeText } from '../../shared/text';
 import { matchFood } from '../foods/find-food';
-import { type Food, getPlainName } from '../foods/food';
+import { getPlainName, type Food } from '../foods/food';
+import { MAX_NAME_LENGTH } from '../inventory/form/item-form-schema';
 import foodFamilies from './data/food-families.json';
 
 export interface Ingredient {
@@ -11,7 +12,6 @@ export interface Ingredient {
   isRequired: boolean;
 }
 
-const MAX_NAME_LENGTH = 60;
 const STAPLE_NAMES = ['Salt', 'Black pepper', 'Oil', 'Water', 'Ice cubes'];
 const MEMBER_NAMES_BY_FAMILY = new Map(Object.entries(foodFamilies));
 

@@ -14,7 +14,7 @@ interface RecipeListProps {
 
 export function RecipeList({ suggestions, placeholder }: RecipeListProps): ReactNode {
   const listRef = useRef<FlashListRef<RecipeSuggestion>>(null);
-  const [cookedSuggestion, setCookedSuggestion] = useState<RecipeSuggestion>();
+  const [cookedSuggestion, setCookedSuggestion] = useState<RecipeSuggestion | null>(null);
   useScrollToTop(listRef);
 
   return (
@@ -30,7 +30,7 @@ export function RecipeList({ suggestions, placeholder }: RecipeListProps): React
         contentContainerStyle={styles.content}
       />
       {cookedSuggestion && (
-        <CookedSheet suggestion={cookedSuggestion} onClose={() => setCookedSuggestion(undefined)} />
+        <CookedSheet suggestion={cookedSuggestion} onClose={() => setCookedSuggestion(null)} />
       )}
     </>
   );

@@ -4,9 +4,8 @@ import { Text } from '../../components/text';
 import { formatList } from '../../shared/text';
 import { spacing } from '../../shared/theme';
 import { useToday } from '../../shared/use-today';
-import { getCategoryById } from '../household/categories';
 import { useMembership } from '../household/membership-context';
-import { getDaysLeft, getUrgency, isExpiringSoon } from '../inventory/urgency';
+import { getItemUrgency, isExpiringSoon } from '../inventory/urgency';
 import { UrgencyBadge } from '../inventory/urgency-badge';
 import type { RecipeSuggestion } from './rank-recipes';
 
@@ -24,11 +23,13 @@ export function UsedFoods({ selectedFoods, otherFoods }: UsedFoodsProps): ReactN
   return (
     <>
       <View style={styles.badges}>
-        {[...selectedFoods, ...urgentFoods].map(({ item }) => {
-          const { reminder_days } = getCategoryById(categories, item.category_id);
-          const urgency = getUrgency(getDaysLeft(item, today), reminder_days);
-          return <UrgencyBadge key={item.id} label={item.name} urgency={urgency} />;
-        })}
+        {[...selectedFoods, ...urgentFoods].map(({ item }) => (
+          <UrgencyBadge
+            key={item.id}
+            label={item.name}
+            urgency={getItemUrgency(item, categories, today)}
+          />
+        ))}
       </View>
       {remainingNames.length > 0 && (
         <Text variant="caption" color="muted">

@@ -1,8 +1,8 @@
 import type { ShoppingEntry } from '../../services/api/types';
 import { getSyncedRows } from '../../services/sync/synced-list';
-import { pickChangedFields } from '../../services/sync/write';
 import type { SyncScope } from '../../services/sync/write-queue';
 import { showToast } from '../../services/toast-store';
+import { pickChangedFields } from '../../shared/objects';
 import { formatList } from '../../shared/text';
 import type { EntryValues } from './entry-text/parse-entry-text';
 import { findByName } from './name-key';

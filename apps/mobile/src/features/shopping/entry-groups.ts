@@ -1,9 +1,10 @@
 import type { ListGroup } from '../../components/grouped-list';
 import type { Category, SeedKey, ShoppingEntry } from '../../services/api/types';
+import { groupByKey } from '../../shared/arrays';
+import { memoizeByObject } from '../../shared/memoize';
 import { foldText } from '../../shared/text';
 import { inferSeedKey } from '../foods/infer-category';
 import { getCategoryBySeedKey } from '../household/categories';
-import { memoizeByRow } from './name-key';
 
 /** The usual order of a supermarket's aisles. */
 const GROUP_ORDER: SeedKey[] = [
@@ -19,8 +20,8 @@ const GROUP_ORDER: SeedKey[] = [
   'other',
 ];
 
-export const getSeedKey = memoizeByRow(inferSeedKey);
-const getFoldedName = memoizeByRow(foldText);
+export const getSeedKey = memoizeByObject(({ name }: ShoppingEntry) => inferSeedKey(name));
+const getFoldedName = memoizeByObject(({ name }: ShoppingEntry) => foldText(name));
 
 /** Compares folded names, because Intl.Collator is a native call per comparison in Hermes. */
 export function sortByName(entries: readonly ShoppingEntry[]): ShoppingEntry[] {
@@ -34,14 +35,16 @@ export function groupEntriesToBuy(
   entries: readonly ShoppingEntry[],
   categories: readonly Category[],
 ): ListGroup<ShoppingEntry>[] {
-  const rowsBySeedKey = new Map(GROUP_ORDER.map((seedKey) => [seedKey, [] as ShoppingEntry[]]));
-  for (const entry of entries.filter(({ bought }) => !bought)) {
-    const category = getCategoryBySeedKey(categories, getSeedKey(entry));
-    rowsBySeedKey.get(category.seed_key ?? 'other')?.push(entry);
-  }
-  return [...rowsBySeedKey]
-    .filter(([, rows]) => rows.length > 0)
-    .map(([key, rows]) => ({ key, title: getCategoryBySeedKey(categories, key).name, rows }));
+  const entriesBySeedKey = groupByKey(
+    entries.filter(({ bought }) => !bought),
+    (entry) => getCategoryBySeedKey(categories, getSeedKey(entry)).seed_key,
+  );
+  return GROUP_ORDER.flatMap((seedKey) => {
+    const rows = entriesBySeedKey.get(seedKey);
+    return rows
+      ? { key: seedKey, title: getCategoryBySeedKey(categories, seedKey).name, rows }
+      : [];
+  });
 }
 
 /** Returns the groups as a message, such as "Shopping list\n\nProduce\n• Tomatoes (500 g)". */

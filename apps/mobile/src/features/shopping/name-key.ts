@@ -1,3 +1,4 @@
+import { memoizeByObject } from '../../shared/memoize';
 import { foldText } from '../../shared/text';
 import { tokenizeText } from '../foods/tokenize';
 
@@ -10,18 +11,8 @@ export interface NamedRow {
   name: string;
 }
 
-/** Caches `compute` per row object, so that a change to one row of a long list recomputes only it. */
-export function memoizeByRow<Value>(compute: (name: string) => Value): (row: NamedRow) => Value {
-  const valuesByRow = new WeakMap<NamedRow, Value>();
-  return (row) => {
-    const value = valuesByRow.get(row) ?? compute(row.name);
-    valuesByRow.set(row, value);
-    return value;
-  };
-}
-
 /** Returns a key that is equal for names that differ only in case, accents, plurals or spacing. */
-export const getNameKey = memoizeByRow((name) =>
+export const getNameKey = memoizeByObject(({ name }: NamedRow) =>
   foldText(name)
     .replace(LATIN_WORD, (word) => tokenizeText(word).join(''))
     .replace(WORD_SEPARATORS, ''),

@@ -1,13 +1,14 @@
 import type { Item, ShoppingEntry } from '../../services/api/types';
-import { countDaysBetween, toIsoDate, type IsoDate } from '../../shared/dates';
+import { countDaysBetween, type IsoDate } from '../../shared/dates';
+import { memoizeByObject } from '../../shared/memoize';
 import { formatNumber } from '../../shared/number-format';
 import { matchFood } from '../foods/find-food';
 import { getPlainName } from '../foods/food';
+import { getClosingDate } from '../inventory/item-history';
 import { sortByExpiry } from '../inventory/item-order';
-import { getClosingTime } from '../inventory/item-queries';
 import { formatQuantity } from '../inventory/quantity';
 import { describeDaysLeft, getDaysLeft, isExpired } from '../inventory/urgency';
-import { getNameKey, memoizeByRow, removeDuplicateNames, type NamedRow } from './name-key';
+import { getNameKey, removeDuplicateNames, type NamedRow } from './name-key';
 
 const MAX_DESCRIBED_ITEMS = 2;
 const MAX_RAN_OUT_ITEMS = 8;
@@ -17,7 +18,7 @@ const MAX_RAN_OUT_AGE_DAYS = 30;
 export type StockIndex = ReadonlyMap<string, Item[]>;
 
 /** "Acme whole milk" satisfies a request for itself, for "Whole milk" or for "Milk". */
-const getSatisfiedKeys = memoizeByRow((name) => {
+const getSatisfiedKeys = memoizeByObject(({ name }: Item) => {
   const match = matchFood(name);
   const foodNames = match ? [match.term, match.food.name, getPlainName(match.food)] : [];
   return [...new Set([name, ...foodNames].map((text) => getNameKey({ name: text })))];
@@ -80,7 +81,7 @@ export function listRanOutItems(
   const ranOutItems = closedItems.filter(
     (item) =>
       item.status === 'used' &&
-      countDaysBetween(toIsoDate(new Date(getClosingTime(item))), today) <= MAX_RAN_OUT_AGE_DAYS &&
+      countDaysBetween(getClosingDate(item), today) <= MAX_RAN_OUT_AGE_DAYS &&
       findItemsInStock(stock, item).length === 0 &&
       !getSatisfiedKeys(item).some((key) => listedKeys.has(key)),
   );

@@ -20,9 +20,13 @@ export const API_URL = readApiUrl();
 /** Sends the session token with every request, and rejects with `ApiError`. */
 export const apiClient = axios.create({ baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS });
 
+export function formatBearerToken(token: string): string {
+  return `Bearer ${token}`;
+}
+
 function getAuthorizationHeader(): string | undefined {
   const session = getSession();
-  return session ? `Bearer ${session.token}` : undefined;
+  return session ? formatBearerToken(session.token) : undefined;
 }
 
 function handleLostAccess(error: ApiError): void {

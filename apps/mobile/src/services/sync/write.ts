@@ -48,14 +48,3 @@ export function applyPendingWrites<Name extends ListName>(
 export function getNextTimestamp(previousTimestamp: string): string {
   return new Date(Math.max(Date.now(), Date.parse(previousTimestamp) + 1)).toISOString();
 }
-
-/** Returns the fields of `values` that differ from `row`, so that a write overrides no others. */
-export function pickChangedFields<Values extends object>(
-  row: NoInfer<Values>,
-  values: Values,
-): Partial<Values> {
-  const changedEntries = Object.entries(values).filter(
-    ([name, value]) => value !== row[name as keyof Values],
-  );
-  return Object.fromEntries(changedEntries) as Partial<Values>;
-}

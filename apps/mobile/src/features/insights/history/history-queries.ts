@@ -5,7 +5,7 @@ import type { Item } from '../../../services/api/types';
 import { PERSISTED_QUERY_OPTIONS, queryClient, queryKeys } from '../../../services/query-client';
 import { useSyncedList } from '../../../services/sync/synced-list';
 import { useMembership } from '../../household/membership-context';
-import { mergeClosedItems } from '../../inventory/item-queries';
+import { mergeClosedItems } from '../../inventory/item-history';
 
 const PAGE_SIZE = 50;
 

@@ -10,8 +10,8 @@ import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
 import { findMemberName } from '../../household/members';
 import { useMembership, type Membership } from '../../household/membership-context';
 import { CLOSED_STATUS_LABELS } from '../../inventory/close-items';
+import { getClosingTime } from '../../inventory/item-history';
 import { ItemIllustration } from '../../inventory/item-illustration';
-import { getClosingTime } from '../../inventory/item-queries';
 import { updateItems } from '../../inventory/item-writes';
 import { formatQuantity } from '../../inventory/quantity';
 

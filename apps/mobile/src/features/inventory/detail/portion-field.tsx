@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { Chip, ChipRow } from '../../../components/chip';
 import type { Item } from '../../../services/api/types';
 import { formatDecimalInput } from '../../../shared/number-format';
+import { roundQuantity } from '../../../shared/rounding';
 import { createQuantitySchema } from '../form/item-form-schema';
 import { QuantityField } from '../form/quantity-field';
-import { formatQuantity, roundQuantity } from '../quantity';
+import { formatQuantity } from '../quantity';
 
 export function getHalfQuantity(item: Item): number {
   return roundQuantity(item.quantity / 2);

@@ -1,10 +1,9 @@
 import type { Item } from '../../../services/api/types';
 import { addDaysToIsoDate, type IsoDate } from '../../../shared/dates';
 import { findFood } from '../../foods/find-food';
-import { DEFAULT_FREEZER_DAYS } from '../shelf-life';
+import { DEFAULT_FREEZER_DAYS, DEFAULT_THAWED_DAYS } from '../../foods/food';
 import { isExpired } from '../urgency';
 
-const DEFAULT_THAWED_DAYS = 1;
 const MAX_THAWED_DAYS = 2;
 
 export type StorageChange = 'freeze' | 'thaw' | 'open';

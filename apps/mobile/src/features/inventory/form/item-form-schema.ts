@@ -3,8 +3,10 @@ import { z } from 'zod';
 import type { StorageLocation, Unit } from '../../../services/api/types';
 import type { IsoDate } from '../../../shared/dates';
 import { formatDecimalInput, formatNumber, parseDecimal } from '../../../shared/number-format';
+import { roundPrice, roundQuantity } from '../../../shared/rounding';
+import { createOptionalTextSchema, createRequiredTextSchema } from '../../../shared/text-schemas';
 import type { ItemDraft } from '../item-writes';
-import { MAX_QUANTITY, roundQuantity } from '../quantity';
+import { MAX_QUANTITY } from '../quantity';
 
 export const MAX_NAME_LENGTH = 60;
 const MAX_NOTE_LENGTH = 500;
@@ -13,19 +15,10 @@ const MAX_PRICE = 99_999;
 /** Tabs and line breaks that a paste brings into a one-line field. */
 const WHITESPACE_RUN = /\s+/g;
 
-export function createOptionalTextSchema(maxLength: number): z.ZodType<string | null, string> {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use ${maxLength} characters or fewer`)
-    .transform((text) => text || null);
-}
-
 export const nameSchema = z
   .string()
-  .overwrite((text) => text.replace(WHITESPACE_RUN, ' ').trim())
-  .min(1, 'Give it a name')
-  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
+  .overwrite((text) => text.replace(WHITESPACE_RUN, ' '))
+  .pipe(createRequiredTextSchema(MAX_NAME_LENGTH, 'Give it a name'));
 
 export function createQuantitySchema(maxQuantity = MAX_QUANTITY): z.ZodType<number, string> {
   return z
@@ -51,7 +44,7 @@ const priceSchema = z
   .pipe(
     z
       .number()
-      .overwrite((price) => Number(price.toFixed(2)))
+      .overwrite(roundPrice)
       .max(MAX_PRICE, `Enter ${formatNumber(MAX_PRICE)} or less`)
       .nullable(),
   );

@@ -1,3 +1,4 @@
+import { roundPrice } from '../../../shared/rounding';
 import type { Department } from './classify-food';
 import type { ClassifiedRow } from './classify-row';
 import { isSameAmount } from './read-amount';
@@ -129,7 +130,7 @@ function createPurchase(block: RowBlock): Purchase {
   const isDiscounted = printedPrice !== null && !isNetPrice && discount <= printedPrice;
   return {
     description: nameRow.description,
-    price: isDiscounted ? Number((printedPrice - discount).toFixed(2)) : printedPrice,
+    price: isDiscounted ? roundPrice(printedPrice - discount) : printedPrice,
     measurement:
       [nameRow, ...detailRows].flatMap((row) => row.unitPricing?.measurement ?? [])[0] ?? null,
     department,
@@ -146,11 +147,11 @@ function removeVoidedPurchase(purchases: Purchase[], reversal: ClassifiedRow): P
 
 /** Attaches weights, counts, discounts and voids to the names in the purchase section. */
 export function buildPurchases(rows: ClassifiedRow[]): Purchase[] {
-  return resolveUnpricedBlocks(splitIntoBlocks(rows)).reduce<Purchase[]>(
-    (purchases, block) =>
-      block.followingRows
-        .filter((row, index) => isReversal(row, index, block))
-        .reduce(removeVoidedPurchase, [...purchases, createPurchase(block)]),
-    [],
-  );
+  let purchases: Purchase[] = [];
+  for (const block of resolveUnpricedBlocks(splitIntoBlocks(rows))) {
+    purchases.push(createPurchase(block));
+    const reversals = block.followingRows.filter((row, index) => isReversal(row, index, block));
+    for (const reversal of reversals) purchases = removeVoidedPurchase(purchases, reversal);
+  }
+  return purchases;
 }

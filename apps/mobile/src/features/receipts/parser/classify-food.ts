@@ -1,7 +1,7 @@
+import type { SeedKey } from '../../../services/api/types';
 import { findFood } from '../../foods/find-food';
 import { inferSeedKey } from '../../foods/infer-category';
 import { isNonFood } from '../../foods/non-food';
-import type { SeedKey } from '../../foods/seed-categories';
 import type { DEPARTMENT_HEADINGS } from '../data/row-keywords';
 
 export type Department = keyof typeof DEPARTMENT_HEADINGS;

@@ -20,6 +20,8 @@ const MIN_LONG_LINE_LENGTH = 8;
 const ALIGNMENT_TOLERANCE = 0.5;
 /** The vertical distance, in text heights, over which curled paper has about one slope. */
 const LOCAL_WINDOW = 6;
+/** How far, in text heights, a local slope may diverge from the page's across the page's width. */
+const MAX_LOCAL_DEVIATION = 0.7;
 /** Example: `1.45` */
 const DECIMAL_PATTERN = /\d[.,]\d\d/;
 
@@ -125,7 +127,7 @@ export function deskewLines(lines: { text: string; frame: Frame }[]): TextBox[] 
   const pivotX = calculateMedian(centers);
   const textHeight = calculateMedian(boxes.map((box) => shearBox(box, pageSlope, 0).height));
   const pageWidth = Math.max(...centers) - Math.min(...centers) + 1;
-  const localRadius = Math.min(MAX_SLOPE, (0.7 * textHeight) / pageWidth);
+  const localRadius = Math.min(MAX_SLOPE, (MAX_LOCAL_DEVIATION * textHeight) / pageWidth);
   return boxes.map((box) => {
     const nearby = scorers.filter(
       (scorer) => Math.abs(scorer.box.centerY - box.centerY) < LOCAL_WINDOW * textHeight,

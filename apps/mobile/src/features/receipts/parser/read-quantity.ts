@@ -1,8 +1,10 @@
+import type { Unit } from '../../../services/api/types';
+import { roundQuantity } from '../../../shared/rounding';
 import { repairDecimals } from './read-amount';
 
 export interface Measurement {
   quantity: number;
-  unit: 'pcs' | 'g' | 'kg' | 'ml' | 'l';
+  unit: Unit;
 }
 
 export interface UnitPricing {
@@ -36,24 +38,24 @@ const LEADING_COUNT_PATTERN =
 /** Examples: `500G`, `2.27 L`, `4X125GRAM`, `6CT` */
 const PACK_SIZE_PATTERN =
   /(?:(\d{1,2})\s?[x×]\s?)?(\d+(?:[.,]\d+)?)\s?(kg|grams?|gm?|ml|litres?|ltr?|l|pk|pack|ct)\b/i;
-const UNIT_BY_INITIAL: Record<string, Measurement['unit']> = { k: 'kg', g: 'g', m: 'ml', l: 'l' };
+const UNIT_BY_INITIAL: Record<string, Unit> = { k: 'kg', g: 'g', m: 'ml', l: 'l' };
 
-function parseDecimal(text: string): number {
+function parsePrintedDecimal(text: string): number {
   return Number(text.replace(',', '.').replace(' ', ''));
 }
 
 function readWeightPricing([, weight = '', unit = '', price = '']: string[]): UnitPricing {
   const factor = unit.toLowerCase() === 'kg' ? 1 : KILOGRAMS_PER_POUND;
   return {
-    measurement: { quantity: parseDecimal(weight) * factor, unit: 'kg' },
-    calculatedAmount: parseDecimal(weight) * parseDecimal(price),
+    measurement: { quantity: parsePrintedDecimal(weight) * factor, unit: 'kg' },
+    calculatedAmount: parsePrintedDecimal(weight) * parsePrintedDecimal(price),
   };
 }
 
 function readCountPricing([, count = '', groupSize = '1', price = '']: string[]): UnitPricing {
   return {
     measurement: { quantity: Number(count), unit: 'pcs' },
-    calculatedAmount: (Number(count) * parseDecimal(price)) / Number(groupSize),
+    calculatedAmount: (Number(count) * parsePrintedDecimal(price)) / Number(groupSize),
   };
 }
 
@@ -78,7 +80,7 @@ export function splitUnitPricing(rowText: string): {
 function readPackSize(description: string): Measurement {
   const [, multiplier = '1', size = '1', unitText = ''] = PACK_SIZE_PATTERN.exec(description) ?? [];
   return {
-    quantity: Number(multiplier) * parseDecimal(size),
+    quantity: Number(multiplier) * parsePrintedDecimal(size),
     unit: UNIT_BY_INITIAL[unitText.charAt(0).toLowerCase()] ?? 'pcs',
   };
 }
@@ -94,6 +96,6 @@ export function readPackCounts(descriptions: string[]): number[] {
 export function calculateQuantity(description: string, measurement: Measurement): Measurement {
   const pack: Measurement =
     measurement.unit === 'kg' ? { quantity: 1, unit: 'kg' } : readPackSize(description);
-  const quantity = Number((measurement.quantity * pack.quantity).toFixed(3));
+  const quantity = roundQuantity(measurement.quantity * pack.quantity);
   return quantity > 0 ? { quantity, unit: pack.unit } : { quantity: 1, unit: 'pcs' };
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import type { Category } from '../../../services/api/types';
 import { formatNumber, parseDecimal } from '../../../shared/number-format';
+import { createRequiredTextSchema } from '../../../shared/text-schemas';
 import { MAX_REMINDER_DAYS } from './reminder-days';
 
-const MAX_NAME_LENGTH = 40;
+const MAX_CATEGORY_NAME_LENGTH = 40;
 const MAX_SHELF_DAYS = 3650;
 const NEW_CATEGORY = { name: '', reminder_days: 3, default_shelf_days: 7 };
 
@@ -16,11 +17,7 @@ function createDayCountSchema(minDays: number, maxDays: number): z.ZodType<numbe
 }
 
 export const categoryFormSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, 'Give it a name')
-    .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`),
+  name: createRequiredTextSchema(MAX_CATEGORY_NAME_LENGTH, 'Give it a name'),
   reminder_days: createDayCountSchema(0, MAX_REMINDER_DAYS),
   default_shelf_days: createDayCountSchema(1, MAX_SHELF_DAYS),
 });

@@ -1,6 +1,7 @@
 import type { Item } from '../../../services/api/types';
 import { formatDecimalInput, parseDecimal } from '../../../shared/number-format';
-import { MAX_QUANTITY, roundQuantity } from '../../inventory/quantity';
+import { roundQuantity } from '../../../shared/rounding';
+import { MAX_QUANTITY } from '../../inventory/quantity';
 import { UNITS_BY_SPELLING, type AmountUnit } from './amount-units';
 
 /** The sign in "x12" and "12 ×", but not the last letter of "1 box". */

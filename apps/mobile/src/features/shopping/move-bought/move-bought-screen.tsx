@@ -8,6 +8,7 @@ import { showToast } from '../../../services/toast-store';
 import { useMembership } from '../../household/membership-context';
 import { ItemFormScreen } from '../../inventory/form/item-form-screen';
 import { describeItems, type ItemDraft } from '../../inventory/item-writes';
+import { describeAddedItem } from '../../inventory/save-new-item';
 import { BoughtReviewScreen } from './bought-review-screen';
 import { moveToInventory, toItemValues, type Purchase } from './move-to-inventory';
 import { useBoughtEntryQueue } from './use-bought-entry-queue';
@@ -62,7 +63,7 @@ export function MoveBoughtScreen(): ReactNode {
       prefill={toItemValues(entry)}
       onSave={(draft) => {
         moveToInventory(membership, [{ draft, entry }]);
-        showToast(`${draft.name} added to the ${draft.location}`);
+        showToast(describeAddedItem(draft));
         finishEntries([entry]);
       }}
       secondaryAction={

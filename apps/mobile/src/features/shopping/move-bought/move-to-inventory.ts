@@ -1,5 +1,6 @@
 import type { ShoppingEntry } from '../../../services/api/types';
 import { enqueueWrites, type SyncScope } from '../../../services/sync/write-queue';
+import { splitIntoBatches } from '../../../shared/arrays';
 import { addItems, MAX_BATCH_SIZE, type ItemDraft } from '../../inventory/item-writes';
 import type { RowValues } from '../../item-review/review-row';
 import { parseAmount, toItemQuantity } from '../entry-text/amount';
@@ -19,8 +20,7 @@ export function toItemValues({ name, quantity }: ShoppingEntry): RowValues {
 
 /** Creates the items. Each entry is deleted only if the server accepts the batch with its item. */
 export function moveToInventory(scope: SyncScope, purchases: Purchase[]): void {
-  for (let startIndex = 0; startIndex < purchases.length; startIndex += MAX_BATCH_SIZE) {
-    const batch = purchases.slice(startIndex, startIndex + MAX_BATCH_SIZE);
+  for (const batch of splitIntoBatches(purchases, MAX_BATCH_SIZE)) {
     const drafts = batch.map(({ draft }) => draft);
     const entries = batch.flatMap(({ entry }) => entry ?? []);
     addItems(scope, drafts);

@@ -19,7 +19,7 @@ export function useBoughtEntryQueue(): BoughtEntryQueue {
   const [initialIds] = useState(() => new Set(boughtEntries.map(({ id }) => id)));
   const [finishedIds, setFinishedIds] = useState<string[]>([]);
   // Keeps the last step on screen while it animates away.
-  const [retainedEntries, setRetainedEntries] = useState<ShoppingEntry[]>();
+  const [retainedEntries, setRetainedEntries] = useState<ShoppingEntry[] | null>(null);
   const remainingEntries =
     retainedEntries ??
     boughtEntries.filter(({ id }) => initialIds.has(id) && !finishedIds.includes(id));
