@@ -4,7 +4,8 @@ import path from 'node:path';
 
 const BUNDLE_DIRECTORY = 'apps/mobile/dist/_expo/static/js';
 /** Source maps name each file from the repository root, as in "/dev/preview/index.tsx". */
-const DEVELOPMENT_SOURCE = /^\/(dev|e2e|apps\/mobile\/testing|node_modules\/react-native-web)\//;
+const DEVELOPMENT_SOURCE_PATTERN =
+  /^\/(dev|e2e|apps\/mobile\/testing|node_modules\/react-native-web)\//;
 const ENTRY_SOURCE = '/apps/mobile/index.tsx';
 
 function checkBundle(platform: string): void {
@@ -19,7 +20,7 @@ function checkBundle(platform: string): void {
   if (!sources.includes(ENTRY_SOURCE))
     throw new Error(`${bundlePath} lacks source=${ENTRY_SOURCE}`);
 
-  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
+  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {
     throw new Error(`${bundlePath} holds development code: ${developmentSources.join(', ')}`);
   }

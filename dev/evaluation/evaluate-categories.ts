@@ -1,10 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { parse } from 'csv-parse/sync';
-
 import { inferCategoryName } from '../../apps/mobile/src/features/foods/infer-category';
-import type { Measure } from './measure';
+import type { Metric } from './metric';
 
 interface LabelledTitle {
   title: string;
@@ -14,13 +12,13 @@ interface LabelledTitle {
 /** A title rarely says that the product is frozen or tinned: "Sweet Peas" can be either, or fresh. */
 const PACKAGING_CATEGORY_NAMES = ['Frozen', 'Canned'];
 
-function measureAccuracy(name: string, rows: LabelledTitle[]): Measure {
+function measureAccuracy(name: string, rows: LabelledTitle[]): Metric {
   const correctRows = rows.filter(({ title, category }) => inferCategoryName(title) === category);
   return { name, correctCount: correctRows.length, totalCount: rows.length };
 }
 
 /** Measures inferCategoryName on product-categories.csv (columns: title, category) in dataDirectory. */
-export function evaluateCategories(dataDirectory: string): Measure[] {
+export function evaluateCategories(dataDirectory: string): Metric[] {
   const csv = readFileSync(path.join(dataDirectory, 'product-categories.csv'));
   const rows = parse<LabelledTitle>(csv, { columns: true, bom: true, skip_empty_lines: true });
   return [

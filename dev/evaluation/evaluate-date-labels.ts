@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import { parseDateLabel } from '../../apps/mobile/src/features/scanner/parse-date-label';
-import type { Measure } from './measure';
+import type { Metric } from './metric';
 
 const dateLabelSchema = z.object({
   text: z.string(),
@@ -18,7 +18,7 @@ function isFirstChoiceCorrect(label: z.infer<typeof dateLabelSchema>): boolean {
 }
 
 /** Measures `parseDateLabel` on the records of date-labels.jsonl in `dataDirectory`. */
-export function evaluateDateLabels(dataDirectory: string): Measure[] {
+export function evaluateDateLabels(dataDirectory: string): Metric[] {
   const labels = readFileSync(path.join(dataDirectory, 'date-labels.jsonl'), 'utf8')
     .trim()
     .split('\n')

@@ -6,7 +6,7 @@ import {
   parseReceipt,
   type ReceiptCandidate,
 } from '../../apps/mobile/src/features/receipts/parse-receipt';
-import type { Measure } from './measure';
+import type { Metric } from './metric';
 
 const MIN_SIMILARITY = 0.7;
 
@@ -60,35 +60,35 @@ function matchCandidates(expectedItems: ExpectedItem[], candidates: ReceiptCandi
   return matches;
 }
 
-function measureReceipts(receipts: LabelledReceipt[], title: string): Measure[] {
+function measureReceipts(receipts: LabelledReceipt[], title: string): Metric[] {
   const results = receipts.map(({ lines, expected_items: expectedItems }) => {
     const candidates = parseReceipt(lines);
     return { expectedItems, candidates, matches: matchCandidates(expectedItems, candidates) };
   });
   const matches = results.flatMap((result) => result.matches);
   const foodMatches = matches.filter(({ expected }) => expected.is_food);
-  const createMeasure = (name: string, correct: unknown[], all: unknown[]): Measure => ({
+  const createMetric = (name: string, correct: unknown[], all: unknown[]): Metric => ({
     name: `${title}: ${name}`,
     correctCount: correct.length,
     totalCount: all.length,
   });
   return [
-    createMeasure(
+    createMetric(
       'row precision',
       matches,
       results.flatMap((result) => result.candidates),
     ),
-    createMeasure(
+    createMetric(
       'row recall',
       matches,
       results.flatMap((result) => result.expectedItems),
     ),
-    createMeasure(
+    createMetric(
       'category of food rows',
       foodMatches.filter(({ expected, candidate }) => candidate.categoryName === expected.category),
       foodMatches,
     ),
-    createMeasure(
+    createMetric(
       'food or not',
       matches.filter(({ expected, candidate }) => candidate.isFood === expected.is_food),
       matches,
@@ -97,7 +97,7 @@ function measureReceipts(receipts: LabelledReceipt[], title: string): Measure[] 
 }
 
 /** Measures parseReceipt on the labelled files in dataDirectory/receipts. */
-export function evaluateReceipts(dataDirectory: string): Measure[] {
+export function evaluateReceipts(dataDirectory: string): Metric[] {
   const directory = join(dataDirectory, 'receipts');
   const receipts = readdirSync(directory)
     .filter((fileName) => fileName.endsWith('.json'))

@@ -2,13 +2,13 @@ import { existsSync } from 'node:fs';
 import { evaluateCategories } from './evaluate-categories';
 import { evaluateDateLabels } from './evaluate-date-labels';
 import { evaluateReceipts } from './evaluate-receipts';
-import type { Measure } from './measure';
+import type { Metric } from './metric';
 
 const EVALUATIONS = [evaluateReceipts, evaluateCategories, evaluateDateLabels];
 
-function formatTable(measures: Measure[]): string {
-  const nameWidth = Math.max(...measures.map(({ name }) => name.length));
-  return measures
+function formatTable(metrics: Metric[]): string {
+  const nameWidth = Math.max(...metrics.map(({ name }) => name.length));
+  return metrics
     .map(({ name, correctCount, totalCount }) => {
       const share = totalCount === 0 ? 'n/a' : `${((100 * correctCount) / totalCount).toFixed(1)}%`;
       return `${name.padEnd(nameWidth)}  ${share.padStart(6)}  ${correctCount}/${totalCount}`;

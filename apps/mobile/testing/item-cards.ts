@@ -7,7 +7,7 @@ interface RenderedElement {
   parent: RenderedElement | null;
 }
 
-const CARD_LABEL = /^[^,]+, [^,]+, (fridge|freezer|pantry), /;
+const CARD_LABEL_PATTERN = /^[^,]+, [^,]+, (fridge|freezer|pantry), /;
 
 function getTopOffset(element: RenderedElement | null): number {
   if (!element) return 0;
@@ -17,7 +17,7 @@ function getTopOffset(element: RenderedElement | null): number {
 
 /** Returns the names from top to bottom. FlashList recycles rows, so their tree order is arbitrary. */
 export function getCardNames(): string[] {
-  const cards: RenderedElement[] = screen.queryAllByLabelText(CARD_LABEL);
+  const cards: RenderedElement[] = screen.queryAllByLabelText(CARD_LABEL_PATTERN);
   return cards
     .sort((first, second) => getTopOffset(first) - getTopOffset(second))
     .map((card) => String(card.props.accessibilityLabel).replace(/,.*/, ''));

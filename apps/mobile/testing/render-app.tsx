@@ -7,7 +7,7 @@ import { AdaptersProvider } from '../src/adapters/adapters-context';
 import { apiClient } from '../src/services/api/client';
 import { queryClient } from '../src/services/query-client';
 import { endSession } from '../src/services/session-store';
-import { useWriteQueue } from '../src/services/sync/write-queue';
+import { useWriteQueueStore } from '../src/services/sync/write-queue';
 import { hideToast } from '../src/services/toast-store';
 import { buildToken, NOW } from './factories';
 import { createFakeAdapters } from './fake-adapters';
@@ -46,7 +46,7 @@ function resetProcessState() {
   hideToast();
   queryClient.clear();
   // In place, because setState would also empty the stored queue.
-  Object.assign(useWriteQueue.getState(), { writes: [], acknowledgedWrites: [] });
+  Object.assign(useWriteQueueStore.getState(), { writes: [], acknowledgedWrites: [] });
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
 }

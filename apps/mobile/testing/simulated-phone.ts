@@ -14,7 +14,7 @@ import { createPersistOptions, queryClient } from '../src/services/query-client'
 import { startEventSocket } from '../src/services/sync/event-socket';
 import { getListQueryOptions } from '../src/services/sync/list-cache';
 import { getSyncedRows } from '../src/services/sync/synced-list';
-import { useWriteQueue } from '../src/services/sync/write-queue';
+import { useWriteQueueStore } from '../src/services/sync/write-queue';
 import { startWriteSender } from '../src/services/sync/write-sender';
 import { buildToken, HOUSEHOLD_ID, USER_ID } from './factories';
 
@@ -40,7 +40,7 @@ export const simulatedPhone = {
       ...createPersistOptions(),
     });
     await cacheRestoration;
-    await useWriteQueue.persist.rehydrate();
+    await useWriteQueueStore.persist.rehydrate();
     const listObserver = new QueryObserver(queryClient, getListQueryOptions(HOUSEHOLD_ID, 'items'));
     stopFunctions = [
       stopPersisting,
@@ -55,7 +55,7 @@ export const simulatedPhone = {
     for (const stop of stopFunctions) stop();
     queryClient.clear();
     // In place, because setState would also empty the stored queue.
-    Object.assign(useWriteQueue.getState(), { writes: [], acknowledgedWrites: [] });
+    Object.assign(useWriteQueueStore.getState(), { writes: [], acknowledgedWrites: [] });
   },
 };
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, sizes, useTheme } from '../shared/theme';
 
-/** The picture of a checkbox. The pressable around it carries the role and the state. */
+/** A decorative checkbox. The enclosing pressable has the role and the state. */
 export function CheckMark({ isChecked }: { isChecked: boolean }): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();

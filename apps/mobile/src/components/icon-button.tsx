@@ -5,7 +5,7 @@ import { Touchable } from './touchable';
 
 interface IconButtonProps {
   icon: LucideIcon;
-  /** The spoken name of the action. */
+  /** The accessible name of the action. */
   label: string;
   onPress: () => void;
   variant?: 'outlined' | 'plain';

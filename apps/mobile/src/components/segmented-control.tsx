@@ -21,7 +21,7 @@ export interface Segment<Value> {
 }
 
 interface SegmentedControlProps<Value> {
-  /** The spoken name of the group. */
+  /** The accessible name of the group. */
   label: string;
   segments: readonly Segment<Value>[];
   value: Value;

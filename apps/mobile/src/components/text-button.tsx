@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    // The touch target overlaps the surrounding gaps, so that the label sits on the text's rhythm.
+    // The touch target overlaps the surrounding gaps, so that the label aligns with adjacent text.
     marginVertical: -spacing.md,
     flexDirection: 'row',
     flexShrink: 1,

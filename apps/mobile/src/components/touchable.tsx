@@ -3,7 +3,7 @@ import { TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 
 type TouchableProps = Omit<TouchableRippleProps, 'children'> & { children: ReactNode };
 
-/** A button without a look of its own. It shows a ripple on Android and a highlight on iOS. */
+/** An unstyled button. It shows a ripple on Android and a highlight on iOS. */
 export function Touchable({ children, ...touchableProps }: TouchableProps): ReactNode {
   return (
     <TouchableRipple role="button" borderless {...touchableProps}>

@@ -24,7 +24,7 @@ export function useFormRequest<Values extends FieldValues, Output>(
   fieldsByErrorCode: Partial<Record<string, FieldPath<Values>>> = {},
 ): FormRequest {
   const { isSubmitting, errors } = useFormState({ control: form.control });
-  // `isSubmitting` lags by one render, in which a second tap or the return key could land.
+  // `isSubmitting` lags by one render, in which a second tap or the return key could be handled.
   const isInFlightRef = useRef(false);
 
   async function sendValidValues(values: Output): Promise<void> {

@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, type RefObject } from 'react';
 import { LayoutAnimation } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useWriteQueue } from '../services/sync/write-queue';
+import { useWriteQueueStore } from '../services/sync/write-queue';
 import { ANIMATION_DURATION_MS } from '../shared/theme';
 
 const ROW_ANIMATION = LayoutAnimation.create(ANIMATION_DURATION_MS, 'easeInEaseOut', 'opacity');
@@ -19,7 +19,7 @@ export function useRowAnimation<Row>(listRef: RefObject<FlashListRef<Row> | null
   useEffect(() => {
     if (!isFocused || isMotionReduced) return;
     // A store listener runs before the render that it causes, which is when FlashList must know.
-    return useWriteQueue.subscribe((queue, previousQueue) => {
+    return useWriteQueueStore.subscribe((queue, previousQueue) => {
       if (queue.writes.length <= previousQueue.writes.length) return;
       listRef.current?.prepareForLayoutAnimationRender();
       LayoutAnimation.configureNext(ROW_ANIMATION);

@@ -7,8 +7,9 @@ const MAX_SINGLE_UNIT_CODE_POINT = 0xffff;
 function splitIntoChunks(value: string): string[] {
   if (value.length <= MAX_CHUNK_LENGTH) return [value];
   // Half of a surrogate pair would not survive the conversion to UTF-8.
-  const splitsPair = (value.codePointAt(MAX_CHUNK_LENGTH - 1) ?? 0) > MAX_SINGLE_UNIT_CODE_POINT;
-  const endIndex = splitsPair ? MAX_CHUNK_LENGTH - 1 : MAX_CHUNK_LENGTH;
+  const isInsideSurrogatePair =
+    (value.codePointAt(MAX_CHUNK_LENGTH - 1) ?? 0) > MAX_SINGLE_UNIT_CODE_POINT;
+  const endIndex = isInsideSurrogatePair ? MAX_CHUNK_LENGTH - 1 : MAX_CHUNK_LENGTH;
   return [value.slice(0, endIndex), ...splitIntoChunks(value.slice(endIndex))];
 }
 
@@ -29,7 +30,7 @@ export const chunkedStorage = {
   async setItem(key: string, value: string): Promise<void> {
     const previousChunkCount = (await readChunkKeys(key)).length;
     const chunks = splitIntoChunks(value);
-    // Surplus chunks are emptied in the same transaction, so that no old data stays behind.
+    // Surplus chunks are emptied in the same transaction, so that no stale data remains.
     const entries = Array.from(
       { length: Math.max(chunks.length, previousChunkCount) },
       (_, index): [string, string] => [`${key}/${index}`, chunks[index] ?? ''],

@@ -2,9 +2,9 @@ import { deviceLocale } from './device-locale';
 import { memoizeByString } from './memoize';
 
 /** "2", "1.5", "1,5" or ".5". */
-const DECIMAL_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_NUMBER_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,000" or "1.000": a thousand in some locales, and one in others. */
-const GROUPED_THOUSANDS = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const GROUPED_THOUSANDS_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 const numberFormat = new Intl.NumberFormat(deviceLocale, { maximumFractionDigits: 3 });
 const decimalSeparator = numberFormat.format(0.5).includes(',') ? ',' : '.';
@@ -25,11 +25,11 @@ export function formatDecimalInput(value: number): string {
 /** Parses a typed number with either decimal separator. Returns null for any other text. */
 export function parseDecimal(text: string): number | null {
   const trimmedText = text.trim();
-  const groupSeparator = GROUPED_THOUSANDS.exec(trimmedText)?.[1];
+  const groupSeparator = GROUPED_THOUSANDS_PATTERN.exec(trimmedText)?.[1];
   if (groupSeparator && groupSeparator !== decimalSeparator) {
     return Number(trimmedText.replace(groupSeparator, ''));
   }
-  return DECIMAL_NUMBER.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
+  return DECIMAL_NUMBER_PATTERN.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
 }
 
 export function formatMoney(amount: number, currency: string): string {

@@ -1,7 +1,7 @@
 /** Accents after NFD decomposition, such as U+0301 in "é". */
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const COMBINING_MARKS_PATTERN = /[\u0300-\u036f]/g;
 /** The apostrophes that phone keyboards insert, as in "Sam’s". */
-const CURLY_APOSTROPHES = /[\u2018\u2019]/g;
+const CURLY_APOSTROPHES_PATTERN = /[\u2018\u2019]/g;
 
 const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base', numeric: true });
 
@@ -9,8 +9,8 @@ const nameCollator = new Intl.Collator(undefined, { sensitivity: 'base', numeric
 export function foldText(text: string): string {
   return text
     .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(CURLY_APOSTROPHES, "'")
+    .replace(COMBINING_MARKS_PATTERN, '')
+    .replace(CURLY_APOSTROPHES_PATTERN, "'")
     .toLowerCase();
 }
 

@@ -2,7 +2,7 @@ import { ApiError } from '../../services/api/api-error';
 import { apiClient } from '../../services/api/client';
 import type { PasswordUpdate } from '../../services/api/types';
 import { updateCachedProfile } from '../auth/profile-queries';
-import { closeSession } from '../auth/session-lifecycle';
+import { discardSession } from '../auth/session-lifecycle';
 
 /** The server keeps this session and revokes the user's others. */
 export async function savePassword(userId: string, update: PasswordUpdate): Promise<void> {
@@ -24,5 +24,5 @@ export async function resetPassword(userId: string, newPassword: string): Promis
 
 export async function deleteAccount(userId: string): Promise<void> {
   await apiClient.delete('/account');
-  closeSession(userId);
+  discardSession(userId);
 }

@@ -10,16 +10,16 @@ import type {
 import { getSession } from '../../services/session-store';
 import { requestNewPassword } from './new-password-store';
 import { enqueueLogout } from './pending-logouts';
-import { openSession } from './session-lifecycle';
+import { startSessionWithProfile } from './session-lifecycle';
 
 export async function signIn(credentials: LoginRequest): Promise<void> {
   const { data } = await apiClient.post<TokenResponse>('/auth/login', credentials);
-  await openSession(data.token);
+  await startSessionWithProfile(data.token);
 }
 
 export async function signUp(details: SignUpRequest): Promise<void> {
   const { data } = await apiClient.post<TokenResponse>('/auth/signup', details);
-  await openSession(data.token);
+  await startSessionWithProfile(data.token);
 }
 
 export async function requestEmailLink(linkRequest: EmailLinkRequest): Promise<void> {
@@ -36,6 +36,6 @@ export async function redeemEmailLink(
     token: linkToken,
   });
   if (data.requires_new_password) requestNewPassword(data.token);
-  await openSession(data.token);
+  await startSessionWithProfile(data.token);
   if (previousSession) void enqueueLogout(tokenStorage, previousSession.token);
 }

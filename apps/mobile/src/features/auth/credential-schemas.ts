@@ -5,7 +5,7 @@ const MAX_DISPLAY_NAME_LENGTH = 40;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 /** "sam@example.com" or "zoë@bücher.de". Zod's default pattern refuses the second. */
-const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
+const EMAIL_ADDRESS_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@.]+$/;
 
 export const NEW_PASSWORD_HINT = `${MIN_PASSWORD_LENGTH}+ characters`;
 
@@ -14,7 +14,7 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .min(1, 'Enter your email')
-  .regex(EMAIL_ADDRESS, 'Enter an email like name@example.com');
+  .regex(EMAIL_ADDRESS_PATTERN, 'Enter an email like name@example.com');
 
 export const displayNameSchema = createRequiredTextSchema(
   MAX_DISPLAY_NAME_LENGTH,

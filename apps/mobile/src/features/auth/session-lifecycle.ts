@@ -11,7 +11,7 @@ import { enqueueLogout } from './pending-logouts';
  * Starts the session of `token` with its profile already cached, so that the first screen is the
  * right one. If that request fails the session still starts, because `token` cannot be reissued.
  */
-export async function openSession(token: string): Promise<void> {
+export async function startSessionWithProfile(token: string): Promise<void> {
   const [profileResult] = await Promise.allSettled([
     apiClient.get<Profile>('/profile', { headers: { Authorization: formatBearerToken(token) } }),
   ]);
@@ -27,7 +27,7 @@ export async function openSession(token: string): Promise<void> {
 }
 
 /** Ends the session on this phone and drops the user's unsent writes. `useCacheCleanup` follows. */
-export function closeSession(userId: string): void {
+export function discardSession(userId: string): void {
   removeWrites((write) => write.userId === userId);
   // An Undo button would enqueue another write for this user.
   hideToast();
@@ -37,6 +37,6 @@ export function closeSession(userId: string): void {
 export function signOut(tokenStorage: TokenStorage): void {
   const session = getSession();
   if (!session) return;
-  closeSession(session.userId);
+  discardSession(session.userId);
   void enqueueLogout(tokenStorage, session.token);
 }

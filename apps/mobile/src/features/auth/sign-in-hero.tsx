@@ -22,8 +22,8 @@ const FOODS: { name: IllustrationName; position: ViewStyle; rotate: string }[] =
 
 export function SignInHero(): ReactNode {
   const styles = useStyles();
-  const spareHeight = useWindowDimensions().height - FORM_HEIGHT;
-  const height = Math.min(Math.max(spareHeight, MIN_PANEL_HEIGHT), MAX_PANEL_HEIGHT);
+  const availableHeight = useWindowDimensions().height - FORM_HEIGHT;
+  const height = Math.min(Math.max(availableHeight, MIN_PANEL_HEIGHT), MAX_PANEL_HEIGHT);
 
   return (
     <View style={styles.hero}>

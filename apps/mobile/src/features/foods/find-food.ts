@@ -27,7 +27,7 @@ function computeMatch(text: string): FoodMatch | undefined {
   return { food: head.food, term: head.kind === 'keyword' ? head.food.name : head.term };
 }
 
-/** Matches an item name, product title, receipt row or ingredient to the dictionary. Memoised. */
+/** Matches an item name, product title, receipt row or ingredient to the dictionary. Memoized. */
 export function matchFood(text: string): FoodMatch | undefined {
   if (!matchesByText.has(text)) {
     if (matchesByText.size >= MAX_CACHE_SIZE) {

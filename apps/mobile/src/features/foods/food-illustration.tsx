@@ -22,7 +22,7 @@ export function FoodIllustration({
   imageUrl,
   size,
 }: FoodIllustrationProps): ReactNode {
-  // Holds the address, not a flag, because a list recycles this component for other items.
+  // Holds the URL, not a flag, because a list recycles this component for other items.
   const [failedImageUrl, setFailedImageUrl] = useState<string | null>(null);
 
   if (imageUrl && imageUrl !== failedImageUrl) {

@@ -15,7 +15,7 @@ const PRECEDENCE: Record<FoodRole | 'keyword', number> = {
 
 const NEGATING_PREFIXES = new Set(tokenizeText('no non zero low less reduced added without'));
 const NEGATING_SUFFIXES = new Set(tokenizeText('free flavour scented'));
-const CLAUSE_OPENERS = new Set(tokenizeText('with in for'));
+const CLAUSE_PREPOSITIONS = new Set(tokenizeText('with in for'));
 
 /** Returns whether the text only describes itself by the food: "no salt", "cheese flavour". */
 function isNegated({ startIndex, endIndex, value }: Mention, tokens: string[]): boolean {
@@ -36,9 +36,9 @@ function preferMentions(mentions: Mention[], predicate: (mention: Mention) => bo
 
 /** Keeps the subject: "tuna" of "tuna in olive oil", and "lemon" of "juice of a lemon". */
 function selectMainClause(mentions: Mention[], tokens: string[]): Mention[] {
-  const openerIndex = tokens.findIndex((token) => CLAUSE_OPENERS.has(token));
+  const prepositionIndex = tokens.findIndex((token) => CLAUSE_PREPOSITIONS.has(token));
   const ofIndex = tokens.indexOf('of');
-  const mainMentions = preferMentions(mentions, ({ startIndex }) => startIndex < openerIndex);
+  const mainMentions = preferMentions(mentions, ({ startIndex }) => startIndex < prepositionIndex);
   return preferMentions(mainMentions, ({ endIndex }) => endIndex > ofIndex);
 }
 

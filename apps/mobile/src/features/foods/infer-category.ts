@@ -12,7 +12,7 @@ import { isTypoOf } from './typo';
 /** Shorter words are too often one edit from an unrelated food: "lamp", "mink". */
 const MIN_CORRECTED_TOKEN_LENGTH = 5;
 
-/** Words and brands that name no food but belong to one aisle: "sparkling", "boneless". */
+/** Words and brands that name no food but imply one category: "sparkling", "boneless". */
 const CUE_INDEX = createPhraseIndex(
   Object.entries(categoryCues).flatMap(([seedKey, cues]) =>
     cues.map((cue) => [cue, seedKey as SeedKey] as const),
@@ -35,7 +35,7 @@ function isDefinite(food: Food): boolean {
 }
 
 /**
- * Infers a product's category from, in order: a food that cannot be a mere flavour, a cue word
+ * Infers a product's category from, in order: a food that is not a flavour or topping, a cue word
  * ("sparkling grapefruit"), any other food, and a misspelt food.
  */
 export function inferSeedKey(title: string): SeedKey {

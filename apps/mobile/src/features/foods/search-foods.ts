@@ -28,11 +28,11 @@ const COMMON_RANKS = new Map(commonFoodNames.map((name, index) => [name, index])
 const KIND_PENALTIES = { name: 0, synonym: UNCOMMON_RANK, keyword: 4 * UNCOMMON_RANK };
 const LATER_WORD_PENALTY = UNCOMMON_RANK;
 
-// "semi-skimmed  milk" -> "semi", "skimmed", "milk"
-const WORD = /[a-z0-9&']+/g;
+/** "semi-skimmed  milk" -> "semi", "skimmed", "milk" */
+const WORD_PATTERN = /[a-z0-9&']+/g;
 
 function splitWords(text: string): string[] {
-  return foldText(text).match(WORD) ?? [];
+  return foldText(text).match(WORD_PATTERN) ?? [];
 }
 
 /** Ranks common foods first, then their varieties, then the rest. */

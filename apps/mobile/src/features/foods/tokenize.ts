@@ -2,16 +2,16 @@ import { memoizeByString } from '../../shared/memoize';
 import { foldText } from '../../shared/text';
 import spellings from './data/spellings.json';
 
-// "goat's" -> "goats"
-const APOSTROPHE = /'/g;
-// "half & half, 2l" -> "half", "&", "half", ",", "l"
-const WORD_OR_SEPARATOR = /[a-z]+|[&,;:()]/g;
-// "eggs", but not "bass" or "hummus"
-const PLURAL_ENDING = /([a-z][^su])s$/;
-// "tomatoe", "peache", "berrie": what PLURAL_ENDING leaves of "-es"
-const RESIDUAL_E = /(i|o|ch|sh|x|ss)e$/;
-// "berry", to meet "berries" at "berri"
-const FINAL_Y = /y$/;
+/** "goat's" -> "goats" */
+const APOSTROPHE_PATTERN = /'/g;
+/** "half & half, 2l" -> "half", "&", "half", ",", "l" */
+const WORD_OR_SEPARATOR_PATTERN = /[a-z]+|[&,;:()]/g;
+/** "eggs", but not "bass" or "hummus" */
+const PLURAL_ENDING_PATTERN = /([a-z][^su])s$/;
+/** "tomatoe", "peache", "berrie": what PLURAL_ENDING_PATTERN leaves of "-es" */
+const RESIDUAL_E_PATTERN = /(i|o|ch|sh|x|ss)e$/;
+/** "berry" -> "berri", the stem of "berries" */
+const FINAL_Y_PATTERN = /y$/;
 
 const SPELLINGS = new Map(Object.entries(spellings));
 
@@ -22,7 +22,10 @@ function stemWord(word: string): string {
   if (INVARIANT_WORDS.has(word)) {
     return word;
   }
-  return word.replace(PLURAL_ENDING, '$1').replace(RESIDUAL_E, '$1').replace(FINAL_Y, 'i');
+  return word
+    .replace(PLURAL_ENDING_PATTERN, '$1')
+    .replace(RESIDUAL_E_PATTERN, '$1')
+    .replace(FINAL_Y_PATTERN, 'i');
 }
 
 const getToken = memoizeByString((word) => stemWord(SPELLINGS.get(word) ?? word));
@@ -32,6 +35,7 @@ const getToken = memoizeByString((word) => stemWord(SPELLINGS.get(word) ?? word)
  * Digits are dropped. Punctuation that ends a phrase is kept as a token of its own.
  */
 export function tokenizeText(text: string): string[] {
-  const words = foldText(text).replace(APOSTROPHE, '').match(WORD_OR_SEPARATOR) ?? [];
+  const words =
+    foldText(text).replace(APOSTROPHE_PATTERN, '').match(WORD_OR_SEPARATOR_PATTERN) ?? [];
   return words.map(getToken);
 }

@@ -3,7 +3,7 @@ import type { Household } from '../../services/api/types';
 
 const INVITE_CODE_LENGTH = 8;
 /** The separators in "k7mq 4tzp" and "K7MQ–4TZP", and invisible characters from a paste. */
-const NON_ALPHANUMERIC = /[^a-z0-9]/gi;
+const NON_ALPHANUMERIC_PATTERN = /[^a-z0-9]/gi;
 
 /** Returns "K7MQ 4TZP". */
 export function formatInviteCode(inviteCode: string): string {
@@ -18,7 +18,7 @@ export function buildInviteMessage({ name, invite_code }: Household): string {
 
 function extractInviteCode(text: string): string {
   const textAfterColon = text.slice(text.lastIndexOf(':') + 1);
-  return textAfterColon.replace(NON_ALPHANUMERIC, '').toUpperCase();
+  return textAfterColon.replace(NON_ALPHANUMERIC_PATTERN, '').toUpperCase();
 }
 
 export const inviteCodeSchema = z

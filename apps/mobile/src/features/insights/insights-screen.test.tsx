@@ -110,7 +110,7 @@ test('Retry loads insights that failed to load', async () => {
   expect(screen.getByText('80%')).toBeOnTheScreen();
 });
 
-test('the Household tab summarises the default period', async () => {
+test('the Household tab summarizes the default period', async () => {
   const server = new FakeServer();
   serveInsights(server);
 

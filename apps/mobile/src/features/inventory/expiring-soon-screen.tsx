@@ -15,7 +15,7 @@ import { useToday } from '../../shared/use-today';
 import { findFood } from '../foods/find-food';
 import { getPlainName } from '../foods/food';
 import { ItemIllustration } from './item-illustration';
-import { groupByDeadline } from './item-order';
+import { groupByExpiry } from './item-order';
 import { useExpiringItems } from './item-queries';
 import { ItemListScreen } from './list/item-list-screen';
 import { isExpired } from './urgency';
@@ -53,7 +53,7 @@ function CookTonightCard({ items }: { items: Item[] }): ReactNode {
 export function ExpiringSoonScreen(): ReactNode {
   const list = useExpiringItems();
   const today = useToday();
-  const sections = useMemo(() => groupByDeadline(list.rows, today), [list.rows, today]);
+  const sections = useMemo(() => groupByExpiry(list.rows, today), [list.rows, today]);
   const itemsToCook = list.rows.filter((item) => !isExpired(item, today)).slice(0, MAX_NAMED_ITEMS);
   const subtitle = `${formatCount(list.rows.length, 'item')} to use first`;
 

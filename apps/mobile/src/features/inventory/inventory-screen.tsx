@@ -66,7 +66,7 @@ function AddItemButton(): ReactNode {
   );
 }
 
-function NothingTracked(): ReactNode {
+function EmptyInventory(): ReactNode {
   return (
     <EmptyState
       mood="searching"
@@ -101,7 +101,7 @@ export function InventoryScreen(): ReactNode {
           </>
         )
       }
-      emptyState={hasItems ? <NoMatches /> : <NothingTracked />}
+      emptyState={hasItems ? <NoMatches /> : <EmptyInventory />}
       floatingButton={hasItems && <AddItemButton />}
     />
   );

@@ -37,7 +37,7 @@ export function groupByCategory(
   }));
 }
 
-export function groupByDeadline(items: readonly Item[], today: IsoDate): ItemSection[] {
+export function groupByExpiry(items: readonly Item[], today: IsoDate): ItemSection[] {
   const unexpiredItems = items.filter((item) => !isExpired(item, today));
   return [
     { title: 'Expired', items: items.filter((item) => isExpired(item, today)) },

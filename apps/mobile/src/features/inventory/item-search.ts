@@ -10,7 +10,7 @@ export interface ItemFilter {
   searchText: string;
 }
 
-// Unicode normalisation is a native call in Hermes, too slow to repeat for every row and keystroke.
+// Unicode normalization is a native call in Hermes, too slow to repeat for every row and keystroke.
 export const getFoldedTexts = memoizeByObject(({ name, brand }: Item) => ({
   name: foldText(name),
   brand: foldText(brand ?? ''),

@@ -89,7 +89,7 @@ function buildUpdateWrite(
     listName: 'items',
     subject: item.name,
     request: { method: 'PATCH', url: `/items/${item.id}`, data },
-    // A fetched list has no closed rows, so a restored item must bring its own.
+    // A fetched list has no closed rows, so the write must insert the restored row.
     inserts: changes.status === 'active' ? [item] : [],
     patches: [{ id: item.id, fields: addDerivedFields(scope, changes, updatedAt) }],
   };

@@ -4,7 +4,7 @@ import type { IsoDate } from '../../shared/dates';
 import { describeItems } from './item-writes';
 import { getDaysLeft, isExpired } from './urgency';
 
-function describeDeadline(daysLeft: number): string {
+function describeTimeLeft(daysLeft: number): string {
   if (daysLeft === 0) return 'today';
   return daysLeft === 1 ? 'by tomorrow' : `within ${daysLeft} days`;
 }
@@ -22,7 +22,7 @@ export function getNextStep(expiringItems: readonly Item[], today: IsoDate): Mas
     return {
       mood: 'worried',
       tone: 'orange',
-      title: `Use ${nextItem.name} ${describeDeadline(getDaysLeft(nextItem, today) ?? 0)}`,
+      title: `Use ${nextItem.name} ${describeTimeLeft(getDaysLeft(nextItem, today) ?? 0)}`,
       message: counts.filter(Boolean).join(', ') || 'Everything else can wait',
     };
   }

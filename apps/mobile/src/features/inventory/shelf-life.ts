@@ -19,8 +19,8 @@ function getUnopenedDays({ shelfDays }: Food, location: StorageLocation): number
 /** Returns the days that a new purchase keeps: the food's own figure, else the category's default. */
 export function getShelfDays({ food, category, location, isOpened }: StorageConditions): number {
   if (!food) {
-    const isFrozenAtHome = location === 'freezer' && category.seed_key !== 'frozen';
-    return isFrozenAtHome ? DEFAULT_FREEZER_DAYS : category.default_shelf_days;
+    const isFrozenByUser = location === 'freezer' && category.seed_key !== 'frozen';
+    return isFrozenByUser ? DEFAULT_FREEZER_DAYS : category.default_shelf_days;
   }
   const unopenedDays = getUnopenedDays(food, location);
   if (!isOpened || location === 'freezer') return unopenedDays;

@@ -43,7 +43,7 @@ function suggestLocation(
   earlierItem: Item | undefined,
 ): StorageLocation {
   if (category.seed_key === 'frozen') return 'freezer';
-  // An item that was frozen or opened says nothing about where a new pack goes.
+  // The location of a frozen or opened item does not predict that of a new one.
   const wasMoved = earlierItem?.location === 'freezer' || earlierItem?.opened;
   if (earlierItem && !wasMoved) return earlierItem.location;
   return food?.location ?? LOCATIONS_BY_SEED_KEY[category.seed_key ?? 'other'] ?? 'fridge';

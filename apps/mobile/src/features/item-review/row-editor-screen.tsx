@@ -5,17 +5,17 @@ import { ItemFormScreen } from '../inventory/form/item-form-screen';
 import { useRowEditorStore } from './row-editor-store';
 
 export function RowEditorScreen(): ReactNode {
-  const edit = useRowEditorStore((state) => state.edit);
-  if (!edit) return <Redirect href="/" />;
+  const params = useRowEditorStore((state) => state.params);
+  if (!params) return <Redirect href="/" />;
 
   return (
     <ItemFormScreen
-      title={edit.title}
+      title={params.title}
       exit="back"
-      prefill={edit.prefill}
+      prefill={params.prefill}
       saveLabel="Done"
       onSave={(draft) => {
-        edit.onSave(draft);
+        params.onSave(draft);
         navigateBack();
       }}
     />

@@ -2,20 +2,22 @@ import { router } from 'expo-router';
 import { create } from 'zustand';
 import type { ItemDraft } from '../inventory/item-writes';
 
-interface RowEdit {
+interface RowEditorParams {
   title: string;
   prefill: Partial<ItemDraft>;
   onSave: (draft: ItemDraft) => void;
 }
 
 /** Passes a row to the editor's route. As a route, it leaves the list's scroll position intact. */
-export const useRowEditorStore = create<{ edit: RowEdit | null }>(() => ({ edit: null }));
+export const useRowEditorStore = create<{ params: RowEditorParams | null }>(() => ({
+  params: null,
+}));
 
-export function openRowEditor(edit: RowEdit): void {
-  useRowEditorStore.setState({ edit });
+export function openRowEditor(params: RowEditorParams): void {
+  useRowEditorStore.setState({ params });
   router.navigate('/add/review-row');
 }
 
 export function resetRowEditor(): void {
-  useRowEditorStore.setState({ edit: null });
+  useRowEditorStore.setState({ params: null });
 }

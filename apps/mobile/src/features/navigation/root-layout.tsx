@@ -10,7 +10,7 @@ import {
   refetchPersistedQueries,
 } from '../../services/query-client';
 import { RootNavigator } from './root-navigator';
-import { StartupGate } from './startup-gate';
+import { StartupLoader } from './startup-loader';
 
 export function RootLayout(): ReactNode {
   const [persistOptions] = useState(createPersistOptions);
@@ -25,9 +25,9 @@ export function RootLayout(): ReactNode {
           onSuccess={() => void refetchPersistedQueries()}
         >
           <ThemeProvider>
-            <StartupGate>
+            <StartupLoader>
               <RootNavigator />
-            </StartupGate>
+            </StartupLoader>
           </ThemeProvider>
         </PersistQueryClientProvider>
       </KeyboardProvider>

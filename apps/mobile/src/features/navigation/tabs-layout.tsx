@@ -34,7 +34,7 @@ export function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelPosition: 'below-icon',
-        // Five labels fill the width of a small phone, so they have no room to grow.
+        // Five labels fill the width of a small phone, so they cannot scale.
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: sizes.tabBar + insets.bottom },
         tabBarItemStyle: styles.tab,

@@ -69,7 +69,7 @@ describe('purchase rows', () => {
     expect(parseNames(...rows)).toEqual(['Milk', 'Bread']);
   });
 
-  it('recognises an unreadable total by its amount', () => {
+  it('recognizes an unreadable total by its amount', () => {
     expect(parseRows('MILK 1.00', 'BREAD 2.00', 'EGGS 3.50', 'IQXAI 6.50')).toHaveLength(3);
   });
 
@@ -90,7 +90,7 @@ describe('purchase rows', () => {
     expect(parseRows(row)).toHaveLength(1);
   });
 
-  it('keeps a food whose price was not recognised', () => {
+  it('keeps a food whose price was not recognized', () => {
     expect(parseRows('MILK 1.45', 'BREAD', 'EGGS 2.00')[1]).toMatchObject({
       name: 'Bread',
       price: null,

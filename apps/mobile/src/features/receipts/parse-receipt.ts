@@ -9,7 +9,7 @@ import { calculateQuantity, readPackCounts, type Measurement } from './parser/re
 import { readRow } from './parser/read-row';
 
 export interface ReceiptCandidate extends Measurement {
-  /** The recognised text that holds the name. */
+  /** The recognized text that holds the name. */
   sourceText: string;
   name: string;
   categoryName: SeedCategoryName;

@@ -1,15 +1,15 @@
 import { distance } from 'fastest-levenshtein';
 import type { ReceiptCandidate } from './parse-receipt';
 
-const MAX_MISREAD_SHARE = 0.2;
-/** The share of an overlap's rows that both photos must show. An edge cuts through the others. */
-const MIN_REPEATED_SHARE = 0.6;
+const MAX_MISREAD_RATIO = 0.2;
+/** The ratio of an overlap's rows that both photos must contain. The others are cropped. */
+const MIN_REPEATED_RATIO = 0.6;
 
 function isSameRow(first: ReceiptCandidate, second: ReceiptCandidate): boolean {
   const isSamePrice = first.price === null || second.price === null || first.price === second.price;
   return (
     isSamePrice &&
-    distance(first.sourceText, second.sourceText) <= MAX_MISREAD_SHARE * first.sourceText.length
+    distance(first.sourceText, second.sourceText) <= MAX_MISREAD_RATIO * first.sourceText.length
   );
 }
 
@@ -30,7 +30,7 @@ export function removeOverlap(
 ): ReceiptCandidate[] {
   for (let rowCount = next.length; rowCount > 0; rowCount -= 1) {
     const repeatedRows = findRepeatedRows(previous.slice(-rowCount - 1), next.slice(0, rowCount));
-    if (repeatedRows.length >= MIN_REPEATED_SHARE * rowCount) {
+    if (repeatedRows.length >= MIN_REPEATED_RATIO * rowCount) {
       return next.filter((candidate) => !repeatedRows.includes(candidate));
     }
   }

@@ -11,7 +11,7 @@ export interface ReceiptReader {
   readPhoto: (source: PhotoSource) => void;
 }
 
-/** Takes or picks a photo, recognises it on the device, and passes on its purchases. */
+/** Takes or picks a photo, recognizes it on the device, and passes on its purchases. */
 export function useReceiptReader(
   onRead: (uri: string, candidates: ReceiptCandidate[]) => void,
 ): ReceiptReader {

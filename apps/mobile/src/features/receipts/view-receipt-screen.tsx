@@ -13,9 +13,9 @@ import { API_URL, formatBearerToken } from '../../services/api/client';
 import { useSession } from '../../services/session-store';
 import { radius, sizes, spacing } from '../../shared/theme';
 import { MissingItemScreen } from '../inventory/missing-item-screen';
-import { useOpenItem } from '../inventory/use-open-item';
+import { useActiveItem } from '../inventory/use-active-item';
 
-/** Example: `/media/3f2a-91`. Any other value could lead the session token to another host. */
+/** Example: `/media/3f2a-91`. Any other value could send the session token to another host. */
 const MEDIA_PATH_PATTERN = /^\/media\/[\w-]+$/;
 const ZOOM_SCALE = 2.5;
 
@@ -56,7 +56,7 @@ function ReceiptPhotoScreen({ path, token }: { path: string; token: string }): R
             accessible
             accessibilityLabel="Photo of the receipt"
             source={imageSource}
-            // A copy on disk would outlast signing out.
+            // A copy on disk would persist after sign-out.
             cachePolicy="memory"
             allowDownscaling={false}
             onLoad={({ source }) =>
@@ -72,7 +72,7 @@ function ReceiptPhotoScreen({ path, token }: { path: string; token: string }): R
 }
 
 export function ViewReceiptScreen({ itemId }: { itemId: string }): ReactNode {
-  const { item } = useOpenItem(itemId);
+  const { item } = useActiveItem(itemId);
   const session = useSession();
   if (!item || !session) return <MissingItemScreen />;
 

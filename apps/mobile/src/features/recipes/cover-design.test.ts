@@ -1,6 +1,6 @@
 import { lightTheme } from '../../shared/theme';
 import { ILLUSTRATION_ICONS } from '../foods/illustration-icons';
-import { designCover } from './cover-design';
+import { buildCoverDesign } from './cover-design';
 import dishes from './data/dishes.json';
 import { parseIngredients } from './ingredients';
 
@@ -9,13 +9,13 @@ test.each([
   ['Tuna pasta salad', 'green-salad'],
   ['Sunday surprise', 'shallow-pan-of-food'],
 ])('"%s" is drawn as %s', (title, expectedIllustration) => {
-  expect(designCover(title, []).dish.illustration).toBe(expectedIllustration);
+  expect(buildCoverDesign(title, []).dish.illustration).toBe(expectedIllustration);
 });
 
 test("the title's food comes before the other fresh ingredients", () => {
   const ingredients = parseIngredients(['100 g flour', '2 eggs', '150 g strawberries']);
 
-  expect(designCover('Strawberry pancakes', ingredients).sideIllustrations).toEqual([
+  expect(buildCoverDesign('Strawberry pancakes', ingredients).sideIllustrations).toEqual([
     'strawberry',
     'egg',
   ]);

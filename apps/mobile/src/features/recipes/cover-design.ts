@@ -26,7 +26,7 @@ const DISH_INDEX = createPhraseIndex(
 );
 
 /** Chooses the pictures for a recipe without a photo. */
-export function designCover(title: string, ingredients: Ingredient[]): CoverDesign {
+export function buildCoverDesign(title: string, ingredients: Ingredient[]): CoverDesign {
   const tokens = tokenizeText(title);
   const dish = findPhrases(DISH_INDEX, tokens)[0]?.value ?? DEFAULT_DISH;
   const titleFoods = findMentions(tokens)

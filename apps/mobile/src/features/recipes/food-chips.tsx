@@ -16,7 +16,7 @@ interface FoodChipsProps {
 }
 
 export function FoodChips({ stockedFoods, selectedNames, onChange }: FoodChipsProps): ReactNode {
-  const offeredFoods = stockedFoods.filter(
+  const visibleFoods = stockedFoods.filter(
     ({ name }, index) => index < URGENT_CHIP_COUNT || selectedNames.includes(name),
   );
 
@@ -32,7 +32,7 @@ export function FoodChips({ stockedFoods, selectedNames, onChange }: FoodChipsPr
 
   return (
     <ChipRow>
-      {offeredFoods.map(({ name, food }) => (
+      {visibleFoods.map(({ name, food }) => (
         <Chip
           key={name}
           label={name}

@@ -13,7 +13,7 @@ interface FoodSelection {
   /** The food of itemId, then the others from the most urgent. */
   stockedFoods: StockedFood[];
   selectedFoods: StockedFood[];
-  /** True when the most urgent foods are selected for want of another choice. */
+  /** True when the most urgent foods are selected because the params select no other. */
   isDefault: boolean;
   /** The item of itemId, when it is expired or not an ingredient. */
   unusableItem?: Item;
@@ -32,10 +32,10 @@ export function resolveSelection(
   const itemFood = item && findStockedFood(foodsByUrgency, item);
   const stockedFoods = itemFood ? [...new Set([itemFood, ...foodsByUrgency])] : foodsByUrgency;
 
-  const chosenNames = foods?.split(',') ?? [];
-  const chosenFoods = stockedFoods.filter(({ name }) => chosenNames.includes(name));
-  if (chosenFoods.length > 0 || foods === '') {
-    return { stockedFoods, selectedFoods: chosenFoods, isDefault: false };
+  const requestedNames = foods?.split(',') ?? [];
+  const requestedFoods = stockedFoods.filter(({ name }) => requestedNames.includes(name));
+  if (requestedFoods.length > 0 || foods === '') {
+    return { stockedFoods, selectedFoods: requestedFoods, isDefault: false };
   }
   if (itemFood) return { stockedFoods, selectedFoods: [itemFood], isDefault: false };
 

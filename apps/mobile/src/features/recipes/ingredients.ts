@@ -15,24 +15,28 @@ export interface Ingredient {
 const STAPLE_NAMES = ['Salt', 'Black pepper', 'Oil', 'Water', 'Ice cubes'];
 const MEMBER_NAMES_BY_FAMILY = new Map(Object.entries(foodFamilies));
 
-// "1 lemon, zest and juice", "2 cups (250 g) flour"
-const CLAUSE_SEPARATOR = /[,;()]/;
-// "1½ cups of ", "200 g "
-const LEADING_AMOUNT =
+/** "1 lemon, zest and juice", "2 cups (250 g) flour" */
+const CLAUSE_SEPARATOR_PATTERN = /[,;()]/;
+/** "1½ cups of ", "200 g " */
+const LEADING_AMOUNT_PATTERN =
   /^[\d\s./,¼-¾⅐-⅞-]+((k?g|ml|l|oz|lb|tb?sp|cup|ounce|pound|teaspoon|tablespoon)s?\.?\s+)?(of\s+)?/i;
-// "½ tsp pepper", "pepper, to taste": the seasoning, where "1 pepper" is the vegetable
-const PEPPER_AS_SEASONING = /\b(tsp|teaspoons?|pinch|dash)\.? (of )?pepper\b|^pepper\b/i;
-// "Optional: sesame seeds", "parsley (optional)"
-const OPTIONAL_MARKER = /\boptional\b/i;
+/** "½ tsp pepper", "pepper, to taste": the seasoning, where "1 pepper" is the vegetable */
+const PEPPER_AS_SEASONING_PATTERN = /\b(tsp|teaspoons?|pinch|dash)\.? (of )?pepper\b|^pepper\b/i;
+/** "Optional: sesame seeds", "parsley (optional)" */
+const OPTIONAL_MARKER_PATTERN = /\boptional\b/i;
 
 function parseIngredient(line: string): Ingredient {
-  const clauses = line.replace(PEPPER_AS_SEASONING, 'black pepper').split(CLAUSE_SEPARATOR);
+  const clauses = line
+    .replace(PEPPER_AS_SEASONING_PATTERN, 'black pepper')
+    .split(CLAUSE_SEPARATOR_PATTERN);
   const match = clauses.map(matchFood).find(Boolean);
   const isStaple = match !== undefined && STAPLE_NAMES.includes(getPlainName(match.food));
   return {
-    name: match?.term ?? capitalizeText(line.replace(LEADING_AMOUNT, '')).slice(0, MAX_NAME_LENGTH),
+    name:
+      match?.term ??
+      capitalizeText(line.replace(LEADING_AMOUNT_PATTERN, '')).slice(0, MAX_NAME_LENGTH),
     food: match?.food,
-    isRequired: !isStaple && !OPTIONAL_MARKER.test(line),
+    isRequired: !isStaple && !OPTIONAL_MARKER_PATTERN.test(line),
   };
 }
 

@@ -2,7 +2,7 @@ import type { RecipeResponse } from '../../services/api/types';
 import { canSupplyIngredient, type Ingredient, parseIngredients } from './ingredients';
 import type { StockedFood } from './stocked-foods';
 
-/** A recipe, marked with what the household has for it. */
+/** A recipe, matched against the household's inventory. */
 export interface RecipeSuggestion {
   recipe: RecipeResponse;
   ingredients: Ingredient[];
@@ -13,7 +13,7 @@ export interface RecipeSuggestion {
   missingIngredients: Ingredient[];
 }
 
-function markRecipe(
+function buildSuggestion(
   recipe: RecipeResponse,
   stockedFoods: StockedFood[],
   selectedFoods: StockedFood[],
@@ -45,7 +45,7 @@ export function rankRecipes(
   selectedFoods: StockedFood[],
 ): RecipeSuggestion[] {
   return recipes
-    .map((recipe) => markRecipe(recipe, stockedFoods, selectedFoods))
+    .map((recipe) => buildSuggestion(recipe, stockedFoods, selectedFoods))
     .filter((suggestion) => suggestion.selectedFoods.length > 0)
     .sort(
       (first, second) =>

@@ -15,15 +15,11 @@ interface RecipeActionsProps {
 export function RecipeActions({ missingIngredients, onCooked }: RecipeActionsProps): ReactNode {
   const isNarrow = useIsNarrowLayout();
   const hasMissing = missingIngredients.length > 0;
-  const hasRoomForIcon = isNarrow || !hasMissing;
+  const canFitIcon = isNarrow || !hasMissing;
   return (
     <View style={styles.row}>
       {hasMissing && <AddMissingButton ingredients={missingIngredients} />}
-      <TextButton
-        label="I cooked this"
-        icon={hasRoomForIcon ? Check : undefined}
-        onPress={onCooked}
-      />
+      <TextButton label="I cooked this" icon={canFitIcon ? Check : undefined} onPress={onCooked} />
     </View>
   );
 }

@@ -37,11 +37,15 @@ export function RecipeCard({ suggestion, onCooked }: RecipeCardProps): ReactNode
   const { recipe, selectedFoods, otherFoods, missingIngredients } = suggestion;
   const facts = listFacts(suggestion);
   const usedNames = [...selectedFoods, ...otherFoods].map(({ item }) => item.name);
-  const spokenLabel = [recipe.title, ...facts, `uses ${formatList(usedNames)}`].join(', ');
+  const accessibilityLabel = [recipe.title, ...facts, `uses ${formatList(usedNames)}`].join(', ');
 
   return (
     <Card style={styles.card}>
-      <Touchable role="link" aria-label={spokenLabel} onPress={() => openPage(recipe.source_url)}>
+      <Touchable
+        role="link"
+        aria-label={accessibilityLabel}
+        onPress={() => openPage(recipe.source_url)}
+      >
         <RecipeCover suggestion={suggestion} />
         <View style={styles.summary}>
           <View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { lightTheme, radius, shadows, sizes, spacing, useTheme } from '../../shared/theme';
 import { Illustration } from '../foods/illustration';
 import type { IllustrationName } from '../foods/illustration-icons';
-import { designCover } from './cover-design';
+import { buildCoverDesign } from './cover-design';
 import type { RecipeSuggestion } from './rank-recipes';
 
 export const COVER_HEIGHT = sizes.tileLarge + spacing.xl;
@@ -19,7 +19,7 @@ function SideIllustration({ name }: { name: IllustrationName | undefined }): Rea
 export function RecipeCover({ suggestion }: { suggestion: RecipeSuggestion }): ReactNode {
   const { colors } = useTheme();
   const { title, image } = suggestion.recipe;
-  const { dish, sideIllustrations } = designCover(title, suggestion.ingredients);
+  const { dish, sideIllustrations } = buildCoverDesign(title, suggestion.ingredients);
 
   return (
     <View aria-hidden style={[styles.cover, { backgroundColor: colors[dish.tone].container }]}>

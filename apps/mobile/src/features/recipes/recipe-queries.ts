@@ -25,7 +25,7 @@ async function fetchRecipes(query: string, signal: AbortSignal): Promise<RecipeR
 }
 
 /** Searches for recipes that mention any of foodNames. */
-export function useRecipes(foodNames: string[]): UseQueryResult<RecipeResponse[]> {
+export function useRecipesQuery(foodNames: string[]): UseQueryResult<RecipeResponse[]> {
   const query = foodNames.join(',').toLowerCase();
   const isFocused = useIsFocused();
   return useQuery({

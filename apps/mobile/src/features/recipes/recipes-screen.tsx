@@ -13,7 +13,7 @@ import { resolveSelection, type SelectionParams } from './food-selection';
 import { NoFoodPlaceholder, SearchPlaceholder } from './placeholders';
 import { rankRecipes } from './rank-recipes';
 import { RecipeList } from './recipe-list';
-import { useRecipes } from './recipe-queries';
+import { useRecipesQuery } from './recipe-queries';
 
 /** The selection is a route parameter, so that a link to this tab replaces an earlier choice. */
 function changeSelection(names: string[] | undefined): void {
@@ -36,7 +36,7 @@ export function RecipesScreen({ itemId, foods }: SelectionParams): ReactNode {
     [items, today, itemId, foods],
   );
   const selectedNames = selectedFoods.map(({ name }) => name);
-  const search = useRecipes(selectedNames);
+  const search = useRecipesQuery(selectedNames);
   const suggestions = useMemo(
     () => rankRecipes(search.data ?? [], stockedFoods, selectedFoods),
     [search.data, stockedFoods, selectedFoods],

@@ -8,7 +8,7 @@ import { Text } from '../../components/text';
 import { Tile } from '../../components/tile';
 import type { Item } from '../../services/api/types';
 import type { Write } from '../../services/sync/write';
-import { useWriteQueue } from '../../services/sync/write-queue';
+import { useWriteQueueStore } from '../../services/sync/write-queue';
 import { sizes } from '../../shared/theme';
 import { useMembership } from '../household/membership-context';
 import { ItemIllustration } from '../inventory/item-illustration';
@@ -61,7 +61,7 @@ export function PermissionPrompt(): ReactNode {
 
   useEffect(() => {
     if (permission !== 'undetermined') return;
-    return useWriteQueue.subscribe(({ writes }, previousState) => {
+    return useWriteQueueStore.subscribe(({ writes }, previousState) => {
       const item = findNewDatedItem(writes.slice(previousState.writes.length));
       if (!item) return;
       void AsyncStorage.getItem(ANSWERED_STORAGE_KEY).then((answer) => {

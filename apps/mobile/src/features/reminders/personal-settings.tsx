@@ -22,7 +22,7 @@ function useProfileSetting<Name extends 'digest_enabled' | 'digest_time' | 'aler
 ): [Profile[Name], (value: Profile[Name]) => void] {
   const { profile } = useMembership();
   const { mutateAsync: updateProfile, isPending, variables } = useUpdateProfile();
-  const shownProfile: Profile = isPending ? { ...profile, ...variables } : profile;
+  const displayedProfile: Profile = isPending ? { ...profile, ...variables } : profile;
 
   function saveValue(value: Profile[Name]): void {
     // The callbacks of `mutate` would not run once the user has left the screen.
@@ -30,7 +30,7 @@ function useProfileSetting<Name extends 'digest_enabled' | 'digest_time' | 'aler
       showToast(`Not saved. ${getErrorMessage(error)}`),
     );
   }
-  return [shownProfile[name], saveValue];
+  return [displayedProfile[name], saveValue];
 }
 
 export function PersonalSettings(): ReactNode {

@@ -3,11 +3,11 @@ import { useEffect } from 'react';
 import { useAdapters } from '../../adapters/adapters-context';
 
 /** "/items/0b6f2c1e-7a53-4d0e-9a41-5c2f8e7d3b90". */
-const ITEM_URL = /^\/items\/([\w-]+)$/;
+const ITEM_URL_PATTERN = /^\/items\/([\w-]+)$/;
 
 /** Opens the item that an expiry alert names, and Expiring Soon for any other notification. */
 function openNotification({ url }: { url?: unknown }): void {
-  const itemId = ITEM_URL.exec(String(url))?.[1];
+  const itemId = ITEM_URL_PATTERN.exec(String(url))?.[1];
   if (itemId) router.navigate(`/items/${itemId}`);
   // From a screen above the tabs, `navigate` would stack a second set of tabs.
   else if (router.canDismiss()) router.dismissTo('/expiring');

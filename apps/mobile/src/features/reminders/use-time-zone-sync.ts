@@ -2,7 +2,7 @@ import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { useProfileQuery, useUpdateProfile } from '../auth/profile-queries';
 
-/** Keeps the profile's time zone equal to the device's, so that reminders follow a traveller. */
+/** Keeps the profile's time zone equal to the device's, so that reminders use local time. */
 export function useTimeZoneSync(): void {
   const { data: profile, dataUpdatedAt } = useProfileQuery();
   const { mutate: updateProfile } = useUpdateProfile();

@@ -15,7 +15,7 @@ export interface ScanResult extends ParsedBarcode {
 
 /** Never rejects, because the item can be added by hand whatever the outcome. */
 async function lookUpProduct(gtin: string): Promise<ProductLookup> {
-  // With a poor signal, each scan of a shop would otherwise wait for the request's timeout.
+  // While offline, each scan would otherwise wait for the request's timeout.
   if (!onlineManager.isOnline()) return { status: 'failed', errorCode: 'network_error' };
   try {
     const response = await apiClient.get<BarcodeLookupResponse>(`/lookup/barcode/${gtin}`);

@@ -11,7 +11,7 @@ export interface ParsedBarcode {
 /** GS1 application identifiers in order of preference: use by, best before, sell by. */
 const EXPIRY_IDENTIFIERS = ['17', '15', '16'];
 const GTIN_IDENTIFIER = '01';
-// The spaces and hyphens of "5 012345 678900" or "0-36000-29145-2"
+/** The spaces and hyphens of "5 012345 678900" or "0-36000-29145-2" */
 const DIGIT_GROUP_SEPARATOR_PATTERN = /[\s-]/g;
 
 function parsePlainGtin(digits: string): ParsedBarcode | null {

@@ -9,14 +9,14 @@ import { CameraScreen } from './camera/camera-screen';
 import { useDateStep } from './use-date-step';
 
 interface ScanDateButtonProps {
-  onDate: (date: IsoDate) => void;
+  onConfirmDate: (date: IsoDate) => void;
 }
 
 function DateScannerModal({
-  onDate,
+  onConfirmDate,
   onClose,
 }: ScanDateButtonProps & { onClose: () => void }): ReactNode {
-  const dateStep = useDateStep({ onDate, onSkip: onClose });
+  const dateStep = useDateStep({ onConfirmDate, onSkip: onClose });
   return (
     <Modal
       aria-label="Scan date"
@@ -35,7 +35,7 @@ function DateScannerModal({
 }
 
 /** Opens the camera in a modal, so that the form around the button keeps its input. */
-export function ScanDateButton({ onDate }: ScanDateButtonProps): ReactNode {
+export function ScanDateButton({ onConfirmDate }: ScanDateButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -49,9 +49,9 @@ export function ScanDateButton({ onDate }: ScanDateButtonProps): ReactNode {
       />
       {isOpen && (
         <DateScannerModal
-          onDate={(date) => {
+          onConfirmDate={(date) => {
             setIsOpen(false);
-            onDate(date);
+            onConfirmDate(date);
           }}
           onClose={() => setIsOpen(false)}
         />

@@ -28,7 +28,7 @@ function ProductScanner({ onComplete }: { onComplete: (scan: ScanResult) => void
 
   const dateStep = useDateStep({
     introduction: undatedScan && <ProductCard scan={undatedScan} />,
-    onDate: completeDateStep,
+    onConfirmDate: completeDateStep,
     onSkip: () => completeDateStep(null),
   });
 

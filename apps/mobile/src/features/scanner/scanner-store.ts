@@ -7,7 +7,7 @@ interface ScannerState {
   isDateStepEnabled: boolean;
 }
 
-/** A preference of this phone, so it outlasts a sign-out. */
+/** A device preference, so it persists after sign-out. */
 export const useScannerStore = create(
   persist<ScannerState>(() => ({ isDateStepEnabled: false }), {
     name: 'crisper.scanner',

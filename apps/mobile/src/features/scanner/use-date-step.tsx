@@ -22,12 +22,12 @@ const NOTICES_BY_STATUS = {
 interface DateStepOptions {
   /** Shown below the camera picture until there is a result. */
   introduction?: ReactNode;
-  onDate: (date: IsoDate) => void;
+  onConfirmDate: (date: IsoDate) => void;
   onSkip: () => void;
 }
 
 /** The camera step that reads a printed date and has the user confirm it. */
-export function useDateStep({ introduction, onDate, onSkip }: DateStepOptions): CameraStep {
+export function useDateStep({ introduction, onConfirmDate, onSkip }: DateStepOptions): CameraStep {
   const { cameraRef, reading, setReading, readDate } = useDateReader();
   const isBusy = reading.status === 'pending';
   const viewfinder = {
@@ -49,7 +49,7 @@ export function useDateStep({ introduction, onDate, onSkip }: DateStepOptions): 
       footer: (
         <ButtonRow>
           <Button label="Read again" variant="tonal" onPress={readDate} />
-          <Button label="Use this date" onPress={() => onDate(reading.selectedDate)} />
+          <Button label="Use this date" onPress={() => onConfirmDate(reading.selectedDate)} />
         </ButtonRow>
       ),
     };

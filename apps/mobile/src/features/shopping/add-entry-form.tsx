@@ -58,7 +58,7 @@ function NameChips({ title, names, onSelect }: NameChipsProps): ReactNode {
 }
 
 /** The one field for new entries, above chips of what ran out or of what completes the text. */
-export function AddEntryForm({ ranOutItems }: { ranOutItems: Item[] }): ReactNode {
+export function AddEntryForm({ depletedItems }: { depletedItems: Item[] }): ReactNode {
   const { colors } = useTheme();
   const membership = useMembership();
   const isNarrow = useIsNarrowLayout();
@@ -110,7 +110,7 @@ export function AddEntryForm({ ranOutItems }: { ranOutItems: Item[] }): ReactNod
       {isBlank && (
         <NameChips
           title="Ran out"
-          names={ranOutItems.map((item) => item.name)}
+          names={depletedItems.map((item) => item.name)}
           onSelect={(name) => addToShoppingList(membership, [name])}
         />
       )}

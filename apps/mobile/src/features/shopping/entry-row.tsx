@@ -17,12 +17,12 @@ import { updateShoppingEntry } from './shopping-writes';
 const ILLUSTRATION_SIZE = 28;
 const BASKET_STROKE_WIDTH = 1.5;
 /** The space in "3 days", where a line break would suggest the amount "6, 3". */
-const SPACE_AFTER_DIGIT = /(\d) /g;
+const SPACE_AFTER_DIGIT_PATTERN = /(\d) /g;
 
 function EntryIllustration({ entry }: { entry: ShoppingEntry }): ReactNode {
   const { colors } = useTheme();
   const seedKey = getSeedKey(entry);
-  // An unrecognised entry is often not food, so Other's picture of a plate would not fit it.
+  // An unrecognized entry is often not food, so Other's picture of a plate would not fit it.
   if (seedKey === 'other' && !findFood(entry.name)) {
     return (
       <ShoppingBasket
@@ -86,7 +86,7 @@ export const EntryRow = memo(function EntryRow({
           </View>
           {stockNote !== undefined && (
             <Text variant="caption" color="orange">
-              {stockNote.replace(SPACE_AFTER_DIGIT, '$1\u00a0')}
+              {stockNote.replace(SPACE_AFTER_DIGIT_PATTERN, '$1\u00a0')}
             </Text>
           )}
         </View>

@@ -3,9 +3,9 @@ import { foldText } from '../../shared/text';
 import { tokenizeText } from '../foods/tokenize';
 
 /** "goat's" and "cheeses" in "goat's cheeses". Digits and other scripts stay as they are. */
-const LATIN_WORD = /[a-z']+/g;
+const LATIN_WORD_PATTERN = /[a-z']+/g;
 /** The gaps in "semi-skimmed milk". */
-const WORD_SEPARATORS = /[\s-]+/g;
+const WORD_SEPARATORS_PATTERN = /[\s-]+/g;
 
 export interface NamedRow {
   name: string;
@@ -14,8 +14,8 @@ export interface NamedRow {
 /** Returns a key that is equal for names that differ only in case, accents, plurals or spacing. */
 export const getNameKey = memoizeByObject(({ name }: NamedRow) =>
   foldText(name)
-    .replace(LATIN_WORD, (word) => tokenizeText(word).join(''))
-    .replace(WORD_SEPARATORS, ''),
+    .replace(LATIN_WORD_PATTERN, (word) => tokenizeText(word).join(''))
+    .replace(WORD_SEPARATORS_PATTERN, ''),
 );
 
 export function findByName<Row extends NamedRow>(

@@ -14,7 +14,7 @@ import { AddEntryForm } from './add-entry-form';
 import { formatShareText, groupEntriesToBuy } from './entry-groups';
 import { EntryList } from './entry-list';
 import { useShoppingEntries } from './shopping-queries';
-import { buildStockIndex, listRanOutItems } from './stock';
+import { buildStockIndex, listDepletedItems } from './stock';
 
 function getSubtitle(entries: readonly ShoppingEntry[], householdName: string): string {
   if (entries.length === 0) return householdName;
@@ -49,7 +49,7 @@ export function ShoppingScreen(): ReactNode {
           )
         }
       />
-      <AddEntryForm ranOutItems={listRanOutItems(closedItems, stock, list.rows, today)} />
+      <AddEntryForm depletedItems={listDepletedItems(closedItems, stock, list.rows, today)} />
     </>
   );
   return (

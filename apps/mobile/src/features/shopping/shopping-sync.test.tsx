@@ -9,7 +9,7 @@ import {
   renderApp,
   settleApp,
 } from '../../../testing/render-app';
-import { useWriteQueue } from '../../services/sync/write-queue';
+import { useWriteQueueStore } from '../../services/sync/write-queue';
 import { useToastStore } from '../../services/toast-store';
 
 /** Longer than the connection probe's interval plus the queue's longest retry delay. */
@@ -116,7 +116,7 @@ describe('an offline edit of an entry that another member has cleared', () => {
 
     await restoreNetwork(server);
 
-    expect(useWriteQueue.getState().writes).toEqual([]);
+    expect(useWriteQueueStore.getState().writes).toEqual([]);
   });
 });
 

@@ -1,6 +1,6 @@
 import { buildItem, buildShoppingEntry, NOW, TODAY } from '../../../testing/factories';
 import type { Item } from '../../services/api/types';
-import { buildStockIndex, describeStock, listRanOutItems } from './stock';
+import { buildStockIndex, describeStock, listDepletedItems } from './stock';
 
 describe('describeStock', () => {
   function getNote(entryName: string, ...items: Parameters<typeof buildItem>[0][]) {
@@ -52,7 +52,7 @@ describe('describeStock', () => {
   });
 });
 
-describe('listRanOutItems', () => {
+describe('listDepletedItems', () => {
   function buildUsedItem(overrides: Partial<Item> = {}) {
     return buildItem({ name: 'Whole milk', status: 'used', closed_at: NOW, ...overrides });
   }
@@ -60,25 +60,27 @@ describe('listRanOutItems', () => {
   test('a food used twice is offered once', () => {
     const items = [buildUsedItem(), buildUsedItem({ name: 'whole milk' })];
 
-    expect(listRanOutItems(items, buildStockIndex([]), [], TODAY)).toEqual([items[0]]);
+    expect(listDepletedItems(items, buildStockIndex([]), [], TODAY)).toEqual([items[0]]);
   });
 
   test.each<[string, Partial<Item>]>([
     ['was thrown away', { status: 'discarded' }],
     ['was used over 30 days ago', { closed_at: '2026-12-07T12:00:00Z' }],
   ])('a food that %s is not offered', (_description, overrides) => {
-    expect(listRanOutItems([buildUsedItem(overrides)], buildStockIndex([]), [], TODAY)).toEqual([]);
+    expect(listDepletedItems([buildUsedItem(overrides)], buildStockIndex([]), [], TODAY)).toEqual(
+      [],
+    );
   });
 
   test('a food that is still in stock is not offered', () => {
     const stock = buildStockIndex([buildItem({ name: 'Whole milk' })]);
 
-    expect(listRanOutItems([buildUsedItem()], stock, [], TODAY)).toEqual([]);
+    expect(listDepletedItems([buildUsedItem()], stock, [], TODAY)).toEqual([]);
   });
 
   test.each(['Whole milk', 'Milk'])('a food listed as %s is not offered', (name) => {
     const entries = [buildShoppingEntry({ name })];
 
-    expect(listRanOutItems([buildUsedItem()], buildStockIndex([]), entries, TODAY)).toEqual([]);
+    expect(listDepletedItems([buildUsedItem()], buildStockIndex([]), entries, TODAY)).toEqual([]);
   });
 });

@@ -11,8 +11,8 @@ import { describeDaysLeft, getDaysLeft, isExpired } from '../inventory/urgency';
 import { getNameKey, removeDuplicateNames, type NamedRow } from './name-key';
 
 const MAX_DESCRIBED_ITEMS = 2;
-const MAX_RAN_OUT_ITEMS = 8;
-const MAX_RAN_OUT_AGE_DAYS = 30;
+const MAX_DEPLETED_ITEMS = 8;
+const MAX_DEPLETED_AGE_DAYS = 30;
 
 /** The active items, each under every name key that it satisfies. */
 export type StockIndex = ReadonlyMap<string, Item[]>;
@@ -71,19 +71,19 @@ export function describeStock(
 }
 
 /** Returns the recently used items that are neither in stock nor listed, in their given order. */
-export function listRanOutItems(
+export function listDepletedItems(
   closedItems: readonly Item[],
   stock: StockIndex,
   entries: readonly ShoppingEntry[],
   today: IsoDate,
 ): Item[] {
   const listedKeys = new Set(entries.map(getNameKey));
-  const ranOutItems = closedItems.filter(
+  const depletedItems = closedItems.filter(
     (item) =>
       item.status === 'used' &&
-      countDaysBetween(getClosingDate(item), today) <= MAX_RAN_OUT_AGE_DAYS &&
+      countDaysBetween(getClosingDate(item), today) <= MAX_DEPLETED_AGE_DAYS &&
       findItemsInStock(stock, item).length === 0 &&
       !getSatisfiedKeys(item).some((key) => listedKeys.has(key)),
   );
-  return removeDuplicateNames(ranOutItems).slice(0, MAX_RAN_OUT_ITEMS);
+  return removeDuplicateNames(depletedItems).slice(0, MAX_DEPLETED_ITEMS);
 }

@@ -3,7 +3,7 @@ export interface SyncedRow {
   revision: number;
 }
 
-/** What the phone knows of one server list. Updates may arrive in any order, and more than once. */
+/** The local copy of one server list. Updates may arrive in any order, and more than once. */
 export interface ListSnapshot<Row extends SyncedRow> {
   /** The household revision of the last full response, which includes every earlier change. */
   revision: number;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { getListQueryOptions, getSnapshot } from './list-cache';
 import { applyPendingWrites, type ListName, type RowsByListName, type Write } from './write';
-import { isInScope, useWriteQueue, type QueuedWrite, type SyncScope } from './write-queue';
+import { isInScope, useWriteQueueStore, type QueuedWrite, type SyncScope } from './write-queue';
 
 export interface SyncedList<Row> {
   /** The server's rows with the queued writes applied. */
@@ -36,7 +36,7 @@ export function useSyncedList<Name extends ListName>(
     error,
     refetch,
   } = useQuery(getListQueryOptions(scope.householdId, listName));
-  const pendingWrites = useWriteQueue(
+  const pendingWrites = useWriteQueueStore(
     useShallow(({ writes }) => selectPendingWrites(writes, scope, listName)),
   );
 
@@ -59,6 +59,6 @@ export function getSyncedRows<Name extends ListName>(
   scope: SyncScope,
   listName: Name,
 ): RowsByListName[Name][] {
-  const pendingWrites = selectPendingWrites(useWriteQueue.getState().writes, scope, listName);
+  const pendingWrites = selectPendingWrites(useWriteQueueStore.getState().writes, scope, listName);
   return applyPendingWrites(getSnapshot(scope.householdId, listName).rowsById, pendingWrites);
 }

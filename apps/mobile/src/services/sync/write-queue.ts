@@ -28,7 +28,7 @@ interface WriteQueueState {
 const ACKNOWLEDGED_WRITE_RETENTION_MS = 5000;
 
 /** A change to `QueuedWrite` needs a higher `version` and a `migrate` function. */
-export const useWriteQueue = create<WriteQueueState>()(
+export const useWriteQueueStore = create<WriteQueueState>()(
   persist((): WriteQueueState => ({ writes: [], acknowledgedWrites: [] }), {
     name: 'crisper.write-queue',
     version: 1,
@@ -45,18 +45,18 @@ export function isInScope(write: QueuedWrite, { userId, householdId }: SyncScope
 
 export function enqueueWrites({ userId, householdId }: SyncScope, writes: Write[]): void {
   const queuedWrites = writes.map((write) => ({ ...write, userId, householdId, id: randomUUID() }));
-  useWriteQueue.setState((state) => ({ writes: [...state.writes, ...queuedWrites] }));
+  useWriteQueueStore.setState((state) => ({ writes: [...state.writes, ...queuedWrites] }));
 }
 
 export function removeWrites(shouldRemove: (write: QueuedWrite) => boolean): void {
-  useWriteQueue.setState((state) => ({
+  useWriteQueueStore.setState((state) => ({
     writes: state.writes.filter((write) => !shouldRemove(write)),
     acknowledgedWrites: state.acknowledgedWrites.filter((write) => !shouldRemove(write)),
   }));
 }
 
 export function acknowledgeWrite(write: QueuedWrite): void {
-  useWriteQueue.setState((state) => ({
+  useWriteQueueStore.setState((state) => ({
     writes: state.writes.filter(({ id }) => id !== write.id),
     acknowledgedWrites: [...state.acknowledgedWrites, write],
   }));
@@ -65,7 +65,7 @@ export function acknowledgeWrite(write: QueuedWrite): void {
 
 function listDependentWrites(write: QueuedWrite): QueuedWrite[] {
   if (write.dependsOnPrevious) return [];
-  const { writes } = useWriteQueue.getState();
+  const { writes } = useWriteQueueStore.getState();
   const laterWrites = writes.slice(writes.indexOf(write) + 1);
   const endIndex = laterWrites.findIndex((laterWrite) => !laterWrite.dependsOnPrevious);
   return endIndex === -1 ? laterWrites : laterWrites.slice(0, endIndex);
@@ -79,5 +79,7 @@ export function dropWrite(write: QueuedWrite): void {
 
 export function useUnsentWriteCount(): number {
   const userId = useSession()?.userId;
-  return useWriteQueue((state) => state.writes.filter((write) => write.userId === userId).length);
+  return useWriteQueueStore(
+    (state) => state.writes.filter((write) => write.userId === userId).length,
+  );
 }

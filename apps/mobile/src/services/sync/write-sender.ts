@@ -11,7 +11,7 @@ import {
   acknowledgeWrite,
   dropWrite,
   isInScope,
-  useWriteQueue,
+  useWriteQueueStore,
   type QueuedWrite,
   type SyncScope,
 } from './write-queue';
@@ -69,7 +69,9 @@ class WriteSender {
   constructor(private readonly scope: SyncScope) {}
 
   async sendNextWrite(): Promise<void> {
-    const write = useWriteQueue.getState().writes.find((queued) => isInScope(queued, this.scope));
+    const write = useWriteQueueStore
+      .getState()
+      .writes.find((queued) => isInScope(queued, this.scope));
     if (!write || this.state !== 'idle') return;
 
     this.state = 'sending';
@@ -147,7 +149,7 @@ class WriteSender {
 /** Sends the queued writes of `scope` until the returned function is called. */
 export function startWriteSender(scope: SyncScope): () => void {
   const sender = new WriteSender(scope);
-  const unsubscribeFromQueue = useWriteQueue.subscribe(() => void sender.sendNextWrite());
+  const unsubscribeFromQueue = useWriteQueueStore.subscribe(() => void sender.sendNextWrite());
   const unsubscribeFromConnection = onlineManager.subscribe((isOnline) => {
     if (isOnline) sender.skipRetryDelay();
   });

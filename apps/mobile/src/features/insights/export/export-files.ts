@@ -7,7 +7,7 @@ import type { IsoDate } from '../../../shared/dates';
 const REQUEST_OPTIONS = { timeout: 60_000 };
 const BYTE_ORDER_MARK = '\uFEFF';
 /** The start of "Name,Brand", including its byte order mark if it has one. */
-const TEXT_START = /^\uFEFF?/;
+const TEXT_START_PATTERN = /^\uFEFF?/;
 
 export type ExportFile = Parameters<Sharing['shareFile']>[0];
 
@@ -17,7 +17,7 @@ export async function fetchInventoryFile(today: IsoDate): Promise<ExportFile> {
     name: `crisper-inventory-${today}.csv`,
     mimeType: 'text/csv',
     // XMLHttpRequest drops the mark while decoding, and without it a spreadsheet garbles accents.
-    content: data.replace(TEXT_START, BYTE_ORDER_MARK),
+    content: data.replace(TEXT_START_PATTERN, BYTE_ORDER_MARK),
   };
 }
 

@@ -33,7 +33,7 @@ async function fetchHistoryPage(cursor: string | null, signal: AbortSignal): Pro
   return { items: data, nextCursor: typeof nextCursor === 'string' ? nextCursor : null };
 }
 
-/** Keeps the stored history small. It also spares the next visit a request for each old page. */
+/** Keeps the stored history small. It also avoids a request per old page on the next mount. */
 function dropOlderPages(householdId: string): void {
   queryClient.setQueryData<InfiniteData<HistoryPage>>(
     queryKeys.household(householdId, 'history'),

@@ -3,7 +3,8 @@ import { Sheet } from '../../../components/sheet';
 import type { Item } from '../../../services/api/types';
 import { CloseButtons } from '../close-buttons';
 import type { ClosedStatus } from '../close-items';
-import { getHalfQuantity, hasSeveralPieces, PortionField } from './portion-field';
+import { PortionField } from './portion-field';
+import { getHalfQuantity, hasMultiplePieces } from './portions';
 
 interface ConsumeSheetProps {
   item: Item;
@@ -12,7 +13,7 @@ interface ConsumeSheetProps {
 }
 
 export function ConsumeSheet({ item, onConsume, onClose }: ConsumeSheetProps): ReactNode {
-  const initialQuantity = hasSeveralPieces(item) ? 1 : getHalfQuantity(item);
+  const initialQuantity = hasMultiplePieces(item) ? 1 : getHalfQuantity(item);
   const [quantity, setQuantity] = useState<number | undefined>(initialQuantity);
 
   function consumePortion(status: ClosedStatus): void {

@@ -15,22 +15,22 @@ import { CLOSED_STATUS_LABELS, type ClosedStatus } from '../close-items';
 import { updateItemPortion } from '../item-writes';
 import { MissingItemScreen } from '../missing-item-screen';
 import { getDaysLeft, getUrgency, isExpiringSoon } from '../urgency';
-import { useOpenItem } from '../use-open-item';
+import { useActiveItem } from '../use-active-item';
 import { ConsumeSheet } from './consume-sheet';
 import { FreezerTip } from './freezer-tip';
 import { ItemFacts } from './item-facts';
 import { ItemShortcuts } from './item-shortcuts';
 import { ItemSummary } from './item-summary';
 import { ItemTimeline } from './item-timeline';
-import { describePortion } from './portion-field';
-import { StorageChangeSheet } from './storage-change-sheet';
-import type { StorageChange } from './storage-changes';
+import { describePortion } from './portions';
+import { StorageActionSheet } from './storage-action-sheet';
+import type { StorageAction } from './storage-actions';
 
 export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
   const membership = useMembership();
   const today = useToday();
-  const { item: activeItem, retainItem } = useOpenItem(itemId);
-  const [sheet, setSheet] = useState<{ kind: StorageChange | 'consume'; item: Item } | null>(null);
+  const { item: activeItem, retainItem } = useActiveItem(itemId);
+  const [sheet, setSheet] = useState<{ kind: StorageAction | 'consume'; item: Item } | null>(null);
   // An open sheet outlives its item, because iOS cannot dismiss it while it shows the date picker.
   const item = activeItem ?? sheet?.item;
   if (!item) return <MissingItemScreen />;
@@ -68,11 +68,11 @@ export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
     >
       <ItemSummary item={item} category={category} daysLeft={daysLeft} urgency={urgency} />
       <ItemTimeline item={item} urgency={urgency} today={today} />
-      <ItemFacts item={item} onUseSome={() => setSheet({ kind: 'consume', item })} />
+      <ItemFacts item={item} onConsumePortion={() => setSheet({ kind: 'consume', item })} />
       <ItemShortcuts
         item={item}
         today={today}
-        onStorageChange={(kind) => setSheet({ kind, item })}
+        onStorageAction={(kind) => setSheet({ kind, item })}
       />
       {isExpiringSoon(item, membership.categories, today) && (
         <FreezerTip item={item} today={today} />
@@ -81,7 +81,7 @@ export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
         <ConsumeSheet item={item} onConsume={consumePortion} onClose={closeSheet} />
       )}
       {sheet && sheet.kind !== 'consume' && (
-        <StorageChangeSheet item={item} change={sheet.kind} onClose={closeSheet} />
+        <StorageActionSheet item={item} action={sheet.kind} onClose={closeSheet} />
       )}
     </Screen>
   );

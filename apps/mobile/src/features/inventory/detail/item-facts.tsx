@@ -12,7 +12,13 @@ import { useMembership } from '../../household/membership-context';
 import { LOCATIONS } from '../locations';
 import { formatQuantity } from '../quantity';
 
-export function ItemFacts({ item, onUseSome }: { item: Item; onUseSome: () => void }): ReactNode {
+export function ItemFacts({
+  item,
+  onConsumePortion,
+}: {
+  item: Item;
+  onConsumePortion: () => void;
+}): ReactNode {
   const { colors } = useTheme();
   const { currency } = useMembership().household;
   const { label: locationLabel, icon: LocationIcon } = LOCATIONS[item.location];
@@ -26,7 +32,7 @@ export function ItemFacts({ item, onUseSome }: { item: Item; onUseSome: () => vo
           </Text>
           <Text variant="heading">{formatQuantity(item.quantity, item.unit)}</Text>
         </View>
-        <Button label="Use some" variant="tonal" onPress={onUseSome} />
+        <Button label="Use some" variant="tonal" onPress={onConsumePortion} />
       </View>
       <ListRow
         title="Kept in"

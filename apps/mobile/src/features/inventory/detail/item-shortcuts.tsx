@@ -14,8 +14,8 @@ import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
 import { useMembership } from '../../household/membership-context';
 import { addToShoppingList } from '../../shopping/add-to-shopping-list';
 import { isExpired } from '../urgency';
-import { STORAGE_CHANGES } from './storage-change-sheet';
-import { listStorageChanges, type StorageChange } from './storage-changes';
+import { STORAGE_ACTION_TEXTS } from './storage-action-texts';
+import { listStorageActions, type StorageAction } from './storage-actions';
 
 interface ShortcutProps {
   title: string;
@@ -39,19 +39,19 @@ function Shortcut({ title, icon, onPress }: ShortcutProps): ReactNode {
 interface ItemShortcutsProps {
   item: Item;
   today: IsoDate;
-  onStorageChange: (change: StorageChange) => void;
+  onStorageAction: (action: StorageAction) => void;
 }
 
-export function ItemShortcuts({ item, today, onStorageChange }: ItemShortcutsProps): ReactNode {
+export function ItemShortcuts({ item, today, onStorageAction }: ItemShortcutsProps): ReactNode {
   const styles = useStyles();
   const membership = useMembership();
   return (
     <View style={styles.row}>
-      {listStorageChanges(item, today).map((change) => (
+      {listStorageActions(item, today).map((action) => (
         <Shortcut
-          key={change}
-          {...STORAGE_CHANGES[change]}
-          onPress={() => onStorageChange(change)}
+          key={action}
+          {...STORAGE_ACTION_TEXTS[action]}
+          onPress={() => onStorageAction(action)}
         />
       ))}
       {!isExpired(item, today) && (

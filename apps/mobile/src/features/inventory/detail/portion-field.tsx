@@ -2,25 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { Chip, ChipRow } from '../../../components/chip';
 import type { Item } from '../../../services/api/types';
 import { formatDecimalInput } from '../../../shared/number-format';
-import { roundQuantity } from '../../../shared/rounding';
 import { createQuantitySchema } from '../form/item-form-schema';
 import { QuantityField } from '../form/quantity-field';
 import { formatQuantity } from '../quantity';
-
-export function getHalfQuantity(item: Item): number {
-  return roundQuantity(item.quantity / 2);
-}
-
-export function hasSeveralPieces(item: Item): boolean {
-  return item.unit === 'pcs' && item.quantity > 1;
-}
-
-/** Returns "Milk" for the whole item and "0.5 L of Milk" for a part. */
-export function describePortion(item: Item, quantity: number): string {
-  return quantity >= item.quantity
-    ? item.name
-    : `${formatQuantity(quantity, item.unit)} of ${item.name}`;
-}
+import { getHalfQuantity, hasMultiplePieces } from './portions';
 
 interface PortionFieldProps {
   item: Item;
@@ -60,7 +45,7 @@ export function PortionField({ item, initialQuantity, onChange }: PortionFieldPr
         error={result.error?.issues[0]?.message}
       />
       <ChipRow>
-        {hasSeveralPieces(item) && renderChip('One', 1)}
+        {hasMultiplePieces(item) && renderChip('One', 1)}
         {renderChip('Half', getHalfQuantity(item))}
         {renderChip('All', item.quantity)}
       </ChipRow>

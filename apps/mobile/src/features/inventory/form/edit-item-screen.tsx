@@ -9,20 +9,20 @@ import { pickChangedFields } from '../../../shared/objects';
 import { useMembership } from '../../household/membership-context';
 import { deleteItem, updateItems, type ItemDraft } from '../item-writes';
 import { MissingItemScreen } from '../missing-item-screen';
-import { useOpenItem } from '../use-open-item';
+import { useActiveItem } from '../use-active-item';
 import { ItemFormScreen } from './item-form-screen';
 
 function EditItemForm({ item, onDelete }: { item: Item; onDelete: () => void }): ReactNode {
   const membership = useMembership();
-  // Edits are measured from the values that the form opened with, so that saving does not revert
+  // Changes are measured from the values that the form opened with, so that saving does not revert
   // a field that another member has changed since.
   const [initialItem] = useState(item);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
   function saveItem(draft: ItemDraft): void {
-    const edits = pickChangedFields(initialItem, draft);
-    if (Object.keys(edits).length > 0) {
-      showToast(`${draft.name} updated`, updateItems(membership, [item], edits));
+    const changes = pickChangedFields(initialItem, draft);
+    if (Object.keys(changes).length > 0) {
+      showToast(`${draft.name} updated`, updateItems(membership, [item], changes));
     }
     router.dismissAll();
   }
@@ -53,7 +53,7 @@ function EditItemForm({ item, onDelete }: { item: Item; onDelete: () => void }):
 
 export function EditItemScreen({ itemId }: { itemId: string }): ReactNode {
   const membership = useMembership();
-  const { item, retainItem } = useOpenItem(itemId);
+  const { item, retainItem } = useActiveItem(itemId);
   if (!item) return <MissingItemScreen />;
 
   return (

@@ -13,11 +13,11 @@ const MAX_NOTE_LENGTH = 500;
 const MAX_PRICE = 99_999;
 
 /** Tabs and line breaks that a paste brings into a one-line field. */
-const WHITESPACE_RUN = /\s+/g;
+const WHITESPACE_RUN_PATTERN = /\s+/g;
 
 export const nameSchema = z
   .string()
-  .overwrite((text) => text.replace(WHITESPACE_RUN, ' '))
+  .overwrite((text) => text.replace(WHITESPACE_RUN_PATTERN, ' '))
   .pipe(createRequiredTextSchema(MAX_NAME_LENGTH, 'Give it a name'));
 
 export function createQuantitySchema(maxQuantity = MAX_QUANTITY): z.ZodType<number, string> {

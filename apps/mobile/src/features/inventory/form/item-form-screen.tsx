@@ -24,7 +24,7 @@ import { LocationField } from './location-field';
 import { NameField } from './name-field';
 import { OptionalFields } from './optional-fields';
 
-const AS_USER_INPUT = { shouldDirty: true, shouldValidate: true };
+const USER_INPUT_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
 interface ItemFormScreenProps {
   title: string;
@@ -32,7 +32,7 @@ interface ItemFormScreenProps {
   headerAction?: ReactNode;
   /** Read once. Its values count as set by the user, and the others are suggested from the name. */
   prefill: Partial<ItemDraft>;
-  /** Skips the question before discarding, for a caller that asks its own. */
+  /** Disables the discard dialog, for a caller that shows its own confirmation. */
   canLeaveUnsaved?: boolean;
   saveLabel?: string;
   /** A mounted form saves once. Change its `key` to enter another item. */
@@ -79,7 +79,7 @@ export function ItemFormScreen({
   }
 
   function setExpiryDate(date: IsoDate | null): void {
-    setValue('expiry', { date }, AS_USER_INPUT);
+    setValue('expiry', { date }, USER_INPUT_OPTIONS);
   }
 
   const skipButton = onSkip && <TextButton label="Skip" onPress={() => confirmDiscard(onSkip)} />;
@@ -107,28 +107,28 @@ export function ItemFormScreen({
           <ItemIllustration item={{ ...prefill, ...details, name }} size={sizes.icon} />
         }
         earlierItems={suggestionContext.earlierItems}
-        onSelectSuggestion={(value) => setValue('name', value, AS_USER_INPUT)}
+        onSelectSuggestion={(value) => setValue('name', value, USER_INPUT_OPTIONS)}
       />
       <ExpiryField
         value={details.expiry_date}
         isSuggested={expiry === null}
         onChange={setExpiryDate}
-        labelAction={<ScanDateButton onDate={setExpiryDate} />}
+        labelAction={<ScanDateButton onConfirmDate={setExpiryDate} />}
       />
       <LocationField
         value={details.location}
-        onChange={(value) => setValue('location', value, AS_USER_INPUT)}
+        onChange={(value) => setValue('location', value, USER_INPUT_OPTIONS)}
       />
       <AmountFields control={control} />
       <RowGroup>
         <CategoryRow
           categoryId={details.category_id}
-          onChange={(value) => setValue('category_id', value, AS_USER_INPUT)}
+          onChange={(value) => setValue('category_id', value, USER_INPUT_OPTIONS)}
         />
         <SwitchRow
           title="Opened"
           value={opened}
-          onChange={(value) => setValue('opened', value, AS_USER_INPUT)}
+          onChange={(value) => setValue('opened', value, USER_INPUT_OPTIONS)}
         />
       </RowGroup>
       <OptionalFields control={control} />

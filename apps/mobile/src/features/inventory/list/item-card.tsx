@@ -52,7 +52,7 @@ export function ItemCard({
     category.name,
     item.opened && 'Opened',
   ];
-  const spokenParts = [
+  const accessibilityLabelParts = [
     item.name,
     describeQuantity(item.quantity, item.unit),
     item.location,
@@ -66,7 +66,7 @@ export function ItemCard({
       accessibilityRole={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       accessibilityState={{ checked: isSelected }}
-      accessibilityLabel={spokenParts.join(', ')}
+      accessibilityLabel={accessibilityLabelParts.join(', ')}
       accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
         accessibilityActions.find(({ label }) => label === nativeEvent.actionName)?.onPress()

@@ -43,7 +43,7 @@ interface SelectionFooterProps {
 
 export function SelectionFooter({ items, onDone }: SelectionFooterProps): ReactNode {
   const membership = useMembership();
-  const [isChoosingLocation, setIsChoosingLocation] = useState(false);
+  const [isLocationSheetOpen, setIsChoosingLocation] = useState(false);
 
   function moveItems(location: StorageLocation): void {
     const undo = updateItems(membership, items, { location });
@@ -65,7 +65,7 @@ export function SelectionFooter({ items, onDone }: SelectionFooterProps): ReactN
           onDone();
         }}
       />
-      {isChoosingLocation && (
+      {isLocationSheetOpen && (
         <OptionSheet
           title={`Move ${describeItems(items)} to`}
           options={LOCATION_OPTIONS.map((option) => ({

@@ -32,7 +32,7 @@ function splitIntoBlocks(rows: ClassifiedRow[]): RowBlock[] {
     } else if (row.kind === 'name') {
       blocks.push({ nameRow: row, department, followingRows: leadingRows });
       leadingRows = [];
-    } else if (belongsToNextRow(row, blocks.at(-1), rows[index + 1])) {
+    } else if (isDetailOfNextRow(row, blocks.at(-1), rows[index + 1])) {
       leadingRows = [row];
     } else {
       blocks.at(-1)?.followingRows.push(row);
@@ -42,7 +42,7 @@ function splitIntoBlocks(rows: ClassifiedRow[]): RowBlock[] {
 }
 
 /** A weight, count or amount is printed above its name by some tills and below by others. */
-function belongsToNextRow(
+function isDetailOfNextRow(
   row: ClassifiedRow,
   previous: RowBlock | undefined,
   nextRow: ClassifiedRow | undefined,

@@ -6,7 +6,7 @@ import type { DEPARTMENT_HEADINGS } from '../data/row-keywords';
 
 export type Department = keyof typeof DEPARTMENT_HEADINGS;
 
-export function namesProduct(text: string): boolean {
+export function containsProductName(text: string): boolean {
   return isNonFood(text) || findFood(text) !== undefined;
 }
 
@@ -22,7 +22,7 @@ export function classifyFood(
   if (department === 'frozen' || department === 'drinks') return department;
   const food = findFood(expandedText);
   const seedKey = inferSeedKey(expandedText);
-  // Under a heading, a mere flavour says less than the heading: "strawberry" under DAIRY.
+  // A heading takes precedence over a flavour: "strawberry" under DAIRY.
   if (food && food.role !== 'flavour') return seedKey;
   if (department === 'nonFood') return food ? seedKey : null;
   if (isWeighed && food) return seedKey;

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { ADDRESS_WORDS, DEPARTMENT_HEADINGS, ROW_KEYWORDS } from '../data/row-keywords';
-import { namesProduct, type Department } from './classify-food';
+import { containsProductName, type Department } from './classify-food';
 import { expandAbbreviations } from './clean-name';
 import { isKnownWord } from './expand-word';
 import { createPhrasePattern, splitWords } from './phrases';
@@ -47,7 +47,7 @@ function correctKeyword(word: string): string {
   return keyword ?? word;
 }
 
-/** Double-width print is recognised with spaces inside the word: `to tal`. */
+/** Double-width print is recognized with spaces inside the word: `to tal`. */
 function correctKeywords(words: string[]): string {
   const joinedWord = correctKeyword(words.join(''));
   const hasWholeWord = words.some((word) => word.length > 3 && isKnownWord(word));
@@ -61,7 +61,7 @@ function findKeywordKind(text: string): KeywordKind | undefined {
     const keywords = text.match(pattern);
     if (!keywords) return false;
     const isDecisive = kind === 'void' || keywords.some((keyword) => keyword.includes(' '));
-    return isDecisive || !namesProduct(expandAbbreviations(text.replace(pattern, '')));
+    return isDecisive || !containsProductName(expandAbbreviations(text.replace(pattern, '')));
   })?.kind;
 }
 
@@ -89,7 +89,7 @@ export function classifyRow(row: ReceiptRow): ClassifiedRow {
   if (keywordKind) return { ...row, kind: keywordKind };
 
   const isKnownProduct =
-    text.search(ADDRESS_PATTERN) < 0 && namesProduct(expandAbbreviations(row.description));
+    text.search(ADDRESS_PATTERN) < 0 && containsProductName(expandAbbreviations(row.description));
   if (!isKnownProduct && !hasName(row, text)) return { ...row, kind: 'priceDetail' };
 
   const department = row.amount === null && !row.hasItemCode ? findDepartment(text) : undefined;

@@ -8,7 +8,7 @@ import { DESCRIPTOR_WORDS, GENERAL_WORDS, OWN_LABELS } from '../data/name-words'
 import { splitWords } from './phrases';
 
 interface Vocabulary {
-  /** The words that a guess may give, the most frequent first. Food brands are left out. */
+  /** The words that `inferWord` may return, the most frequent first. Food brands are left out. */
   candidates: string[];
   knownTokens: Set<string>;
 }
@@ -17,7 +17,7 @@ const MIN_ABBREVIATION_LENGTH = 3;
 const MIN_TRUNCATED_LENGTH = 4;
 /** Shorter words are too often one edit from an unrelated food: `reach`, `clover`. */
 const MIN_MISSPELT_LENGTH = 7;
-const LOOKALIKE_LETTERS = ['hmnw', 'iltj', 'odq', 'ef', 'cg', 'uvy'];
+const CONFUSABLE_LETTERS = ['hmnw', 'iltj', 'odq', 'ef', 'cg', 'uvy'];
 
 /** Till abbreviations. A key of two words also matches when a slash joins them: `S/BERRY`. */
 export const EXPANSIONS = new Map(Object.entries(abbreviations));
@@ -84,14 +84,14 @@ function correctMisreadWord(word: string): string | undefined {
   if (word.length <= MIN_TRUNCATED_LENGTH) return undefined;
   const body = word.replace(
     /./g,
-    (letter) => `[${LOOKALIKE_LETTERS.find((group) => group.includes(letter)) ?? letter}]`,
+    (letter) => `[${CONFUSABLE_LETTERS.find((group) => group.includes(letter)) ?? letter}]`,
   );
   const neighbours = getVocabulary().candidates.filter(
     (candidate) => candidate.length >= word.length && distance(word, candidate) === 1,
   );
-  const lookalike = neighbours.find((candidate) => new RegExp(`^${body}$`).test(candidate));
-  if (word.length < MIN_MISSPELT_LENGTH) return lookalike;
-  return lookalike ?? neighbours.find((candidate) => candidate.startsWith(word.charAt(0)));
+  const confusableWord = neighbours.find((candidate) => new RegExp(`^${body}$`).test(candidate));
+  if (word.length < MIN_MISSPELT_LENGTH) return confusableWord;
+  return confusableWord ?? neighbours.find((candidate) => candidate.startsWith(word.charAt(0)));
 }
 
 /** Example: `chknbreast` */
@@ -106,7 +106,7 @@ function splitCompoundWord(word: string): string | undefined {
 }
 
 /** Returns the dictionary word that an unknown word most likely stands for, or word itself. */
-export function guessWord(word: string): string {
+export function inferWord(word: string): string {
   if (word.length < MIN_ABBREVIATION_LENGTH || isKnownWord(word)) return word;
   return (
     completeTruncatedWord(word) ??

@@ -7,17 +7,17 @@ function isPricedName(row: ClassifiedRow): boolean {
   return row.kind === 'name' && row.amount !== null && row.amount > 0;
 }
 
-function isRecognisedProduct(row: ClassifiedRow): boolean {
+function isRecognizedProduct(row: ClassifiedRow): boolean {
   return row.kind === 'name' && (row.isKnownProduct || (row.hasItemCode && isPricedName(row)));
 }
 
 function isCertainPurchase(row: ClassifiedRow): boolean {
-  return isPricedName(row) && isRecognisedProduct(row);
+  return isPricedName(row) && isRecognizedProduct(row);
 }
 
 /** Finds a total whose label is unreadable by its amount. */
 function isSumOfRows(row: ClassifiedRow, precedingRows: ClassifiedRow[]): boolean {
-  if (!isPricedName(row) || isRecognisedProduct(row)) return false;
+  if (!isPricedName(row) || isRecognizedProduct(row)) return false;
   const amounts = precedingRows.flatMap(({ amount }) => amount ?? []);
   const sum = amounts.reduce((total, amount) => total + amount, 0);
   return amounts.length >= MIN_SUMMED_ROW_COUNT && isSameAmount(sum, row.amount);
@@ -58,29 +58,29 @@ function splitAtTotals(rows: ClassifiedRow[]): ClassifiedRow[][] {
 function scoreSection(rows: ClassifiedRow[]): number {
   return (
     rows.filter(isPricedName).length +
-    rows.filter(isRecognisedProduct).length +
+    rows.filter(isRecognizedProduct).length +
     rows.filter(isCertainPurchase).length
   );
 }
 
-function startsPurchases(row: ClassifiedRow, nextRow: ClassifiedRow | undefined): boolean {
-  if (isRecognisedProduct(row) && (row.hasAmountCell || row.hasItemCode)) return true;
+function canStartPurchaseSection(row: ClassifiedRow, nextRow: ClassifiedRow | undefined): boolean {
+  if (isRecognizedProduct(row) && (row.hasAmountCell || row.hasItemCode)) return true;
   const isPricedBelow = nextRow?.kind === 'priceDetail' && nextRow.unitPricing !== null;
   return isPricedName(row) || (row.kind === 'name' && isPricedBelow);
 }
 
-function belongsToPurchases(row: ClassifiedRow | undefined): boolean {
+function isPurchaseSectionRow(row: ClassifiedRow | undefined): boolean {
   if (!row) return false;
   if (row.kind === 'priceDetail') return row.unitPricing !== null || row.amount !== null;
-  return row.kind === 'heading' || isRecognisedProduct(row);
+  return row.kind === 'heading' || isRecognizedProduct(row);
 }
 
 /** The shop's name and address end at the first amount, or else at the first product. */
 function dropHeader(rows: ClassifiedRow[]): ClassifiedRow[] {
-  const pricedIndex = rows.findIndex((row, index) => startsPurchases(row, rows[index + 1]));
-  let startIndex = pricedIndex < 0 ? rows.findIndex(isRecognisedProduct) : pricedIndex;
+  const pricedIndex = rows.findIndex((row, index) => canStartPurchaseSection(row, rows[index + 1]));
+  let startIndex = pricedIndex < 0 ? rows.findIndex(isRecognizedProduct) : pricedIndex;
   if (startIndex < 0) return [];
-  while (belongsToPurchases(rows[startIndex - 1])) startIndex -= 1;
+  while (isPurchaseSectionRow(rows[startIndex - 1])) startIndex -= 1;
   return rows.slice(startIndex);
 }
 

@@ -32,7 +32,7 @@ it.each([0, 4, -4, 12, 90, -90])(
   },
 );
 
-it('drops a speck that was recognised as a character', () => {
+it('drops a speck that was recognized as a character', () => {
   const speck = { text: '1', frame: { left: 300, top: 0, width: 2, height: 2 } };
 
   expect(groupRows([...createRotatedLines(0), speck])).toEqual(ROWS);

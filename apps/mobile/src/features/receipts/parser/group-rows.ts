@@ -6,12 +6,12 @@ export interface ReceiptLine {
   frame?: Frame | undefined;
 }
 
-/** The recognised texts of one printed row, from left to right. */
+/** The recognized texts of one printed row, from left to right. */
 export type RowCells = string[];
 
 /** The largest vertical distance, in text heights, between two boxes of one row. */
 const MAX_ROW_OFFSET = 0.75;
-/** Smaller boxes, in text heights, are specks of dirt. */
+/** Smaller boxes, in text heights, are image noise. */
 const MIN_BOX_HEIGHT = 0.3;
 /** Example: `7`, but not `;` */
 const CONTENT_PATTERN = /[a-z\d@]/i;
@@ -65,7 +65,7 @@ function isAmountLine(text = ''): boolean {
 
 /**
  * Without frames, a line with no word continues the row before it. A run of amounts is a column
- * that was recognised apart from its names, and stays unpaired.
+ * that was recognized apart from its names, and stays unpaired.
  */
 function groupByReadingOrder(texts: string[]): RowCells[] {
   const rows: RowCells[] = [];

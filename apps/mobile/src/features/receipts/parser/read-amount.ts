@@ -1,7 +1,7 @@
 /** Example: `@.99` or `1.O5`, in which a letter or symbol is a misread digit. */
 const MISREAD_DECIMAL_PATTERN =
   /(^|[^a-z\d]|EUR)([\dOoQIlSB]{1,3}|@)[.,] ?([\dOoIlSB]{2})(?![a-z]{3})/g;
-const DIGIT_BY_LOOKALIKE: Record<string, string> = {
+const DIGIT_BY_CONFUSABLE: Record<string, string> = {
   O: '0',
   o: '0',
   Q: '0',
@@ -32,7 +32,7 @@ export function repairDecimals(text: string): string {
     (match, prefix: string, whole: string, fraction: string) => {
       const decimal = `${whole}.${fraction}`;
       if (!/\d/.test(decimal)) return match;
-      return prefix + decimal.replace(/[^\d.]/g, (symbol) => DIGIT_BY_LOOKALIKE[symbol] ?? symbol);
+      return prefix + decimal.replace(/[^\d.]/g, (symbol) => DIGIT_BY_CONFUSABLE[symbol] ?? symbol);
     },
   );
 }

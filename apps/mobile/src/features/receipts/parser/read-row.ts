@@ -6,7 +6,7 @@ export interface ReceiptRow {
   /** The row's text without its amount, unit pricing, item codes and tax flags. */
   description: string;
   amount: number | null;
-  /** True also when the amount column holds something too damaged to read. */
+  /** True also when the amount column holds unparsable text. */
   hasAmountCell: boolean;
   isNegative: boolean;
   /** True when the price before discounts is printed beside the amount. */
@@ -16,10 +16,10 @@ export interface ReceiptRow {
 }
 
 /** Examples: `1289 FG`, `2:35`, `11a N`; not the pack size `500G` */
-const DAMAGED_AMOUNT_PATTERN =
+const CORRUPT_AMOUNT_PATTERN =
   /^(?=.*\d)(?!.*\d{5})(?!.*(?:[a-z]{4}|\/))(?!\d+(?:k?g|m?l|oz)$).{2,11}$/i;
 /** Example: `BREAD 249 F`, whose decimal point was lost. */
-const POINTLESS_AMOUNT_PATTERN =
+const MISSING_DECIMAL_POINT_PATTERN =
   /\s(?:[$£€]\s?\d[\d :]{1,4}|\d{1,2}[ :]?\d\d [A-Z*]{1,2}|\d{1,2} \d\d)$/;
 /** Examples: `007874211540 F`, `000000004889KF`, `(0603830)` */
 const ITEM_CODE_PATTERN = /[^a-z\s]*\d{5,}(?:(?: \d+)*\S{0,3}(?: [a-z]{1,2})?$|[^a-z\s]*)/gi;
@@ -49,12 +49,12 @@ function splitAmountColumn(
     if (amount !== null) return { text: remainder, amount, hasAmountCell: true };
     if ((cells[cellCount - 1] ?? '').length > 3) break;
   }
-  if (cells.length > 1 && DAMAGED_AMOUNT_PATTERN.test(cells.at(-1) ?? '')) {
+  if (cells.length > 1 && CORRUPT_AMOUNT_PATTERN.test(cells.at(-1) ?? '')) {
     return { text: cells.slice(0, -1).join(' '), amount: null, hasAmountCell: true };
   }
   const text = cells.join(' ');
-  const hasAmountCell = POINTLESS_AMOUNT_PATTERN.test(text);
-  return { text: text.replace(POINTLESS_AMOUNT_PATTERN, ''), amount: null, hasAmountCell };
+  const hasAmountCell = MISSING_DECIMAL_POINT_PATTERN.test(text);
+  return { text: text.replace(MISSING_DECIMAL_POINT_PATTERN, ''), amount: null, hasAmountCell };
 }
 
 /** Splits one printed row into its fields. */

@@ -100,7 +100,7 @@ function CategoryForm({ category }: { category: Category | undefined }): ReactNo
 /** Edits the category with `categoryId`, or adds one when it is omitted. */
 export function CategoryScreen({ categoryId }: { categoryId?: string }): ReactNode {
   const { categories, isOwner } = useMembership();
-  // Kept as it was on opening, so that the screen stays whole after deleting it.
+  // Read on mount, so that the screen still renders the category after deleting it.
   const [category] = useState(() => categories.find(({ id }) => id === categoryId));
 
   if (!isOwner || (categoryId !== undefined && !category)) return <Redirect href="/reminders" />;

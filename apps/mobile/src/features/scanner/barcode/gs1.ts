@@ -9,17 +9,17 @@ export type Gs1Elements = ReadonlyMap<string, string>;
 const GROUP_SEPARATOR = '\u001d';
 const IDENTIFIER_PREFIX_LENGTH = 2;
 
-// Examples: ]C1 (GS1-128), ]d2 (GS1 DataMatrix), ]Q3 (GS1 QR Code)
+/** Examples: ]C1 (GS1-128), ]d2 (GS1 DataMatrix), ]Q3 (GS1 QR Code) */
 const SYMBOLOGY_IDENTIFIER_PATTERN = /^\][A-Za-z]\d/;
-// One element of predefined length, such as 17270331 or 3103000450, or else the remaining text, such as 10AB1.
+/** One element of predefined length, such as 17270331 or 3103000450, or else the remaining text, such as 10AB1. */
 const ELEMENT_PATTERN = /00\d{18}|0[1-3]\d{14}|1[1-9]\d{6}|20\d{2}|3[1-6]\d{8}|41\d{14}|.+/g;
-// Example: (17)270331
+/** Example: (17)270331 */
 const BRACKETED_ELEMENT_PATTERN = /\((\d{2,4})\)([^(]*)/g;
-// Example: https://example.com/products/01/09506000134352/10/AB1
+/** Example: https://example.com/products/01/09506000134352/10/AB1 */
 const DIGITAL_LINK_PATTERN = /^https?:\/\/[^?#]+?\/(?:01|gtin)\/(\d{8,14})(?:[/?#]|$)/i;
-// Examples: ?17=270331, &exp=270331
+/** Examples: ?17=270331, &exp=270331 */
 const DATE_PARAMETER_PATTERN = /[?&](\d{2}|exp)=(\d{6})(?=[&#]|$)/g;
-// Example: 270331
+/** Example: 270331 */
 const DATE_PATTERN = /^\d{6}$/;
 
 function parseDigitalLink(url: string, gtin: string): Gs1Elements {

@@ -1,9 +1,9 @@
 const GTIN_LENGTH = 14;
-// Examples: 95012346, 036000291452, 5012345678900, 09506000134352
+/** Examples: 95012346, 036000291452, 5012345678900, 09506000134352 */
 const GTIN_PATTERN = /^(?:\d{8}|\d{12,14})$/;
-// The zeros that pad an 8, 12 or 13-digit code, as in 00036000291452
+/** The zeros that pad an 8, 12 or 13-digit code, as in 00036000291452 */
 const PADDING_PATTERN = /^(?:0{6}|0{1,2})/;
-// Example: 03523322
+/** Example: 03523322 */
 const UPC_E_PATTERN = /^0\d{7}$/;
 
 function hasValidCheckDigit(gtin: string): boolean {

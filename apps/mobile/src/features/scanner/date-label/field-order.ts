@@ -29,7 +29,7 @@ const DATE_CONVENTIONS: readonly DateConvention[] = [
   },
 ];
 
-// "dd/mm/yy", "jj.mm.aa", "tt.mm.jj", "gg/mm/aa", "day/month/year"
+/** "dd/mm/yy", "jj.mm.aa", "tt.mm.jj", "gg/mm/aa", "day/month/year" */
 const DAY_FIRST_LEGEND_PATTERN = /(?:dd|jj|tt|gg)\W?mm\W?[yaj]|day\W+month\W+year/;
 
 /** A format legend in normalized `text` overrides `locale`. Day-first is the default. */

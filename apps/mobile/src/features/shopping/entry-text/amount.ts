@@ -5,13 +5,13 @@ import { MAX_QUANTITY } from '../../inventory/quantity';
 import { UNITS_BY_SPELLING, type AmountUnit } from './amount-units';
 
 /** The sign in "x12" and "12 ×", but not the last letter of "1 box". */
-const OUTER_MULTIPLICATION_SIGN = /^[x×] ?(?=\d)|(\d) ?[x×]$/;
+const OUTER_MULTIPLICATION_SIGN_PATTERN = /^[x×] ?(?=\d)|(\d) ?[x×]$/;
 /** The article that stands for 1 in "a dozen" and "a tin". */
-const LEADING_ARTICLE = /^a (?=[a-z])/;
+const LEADING_ARTICLE_PATTERN = /^a (?=[a-z])/;
 /** The pack count, size and unit of "2 x 400 g", "1,5l" or "12". */
-const AMOUNT = /^(?:(\d{1,3}) ?[x×] ?)?([\d.,/½¼¾ ]+?) ?([a-z]*)$/;
+const AMOUNT_PATTERN = /^(?:(\d{1,3}) ?[x×] ?)?([\d.,/½¼¾ ]+?) ?([a-z]*)$/;
 /** The whole part and the fraction of "1½", "1 1/2" or "3/4". */
-const MIXED_NUMBER = /^(\d*?) ?([½¼¾]|\b\d\/\d)$/;
+const MIXED_NUMBER_PATTERN = /^(\d*?) ?([½¼¾]|\b\d\/\d)$/;
 
 const FRACTION_VALUES = new Map(
   Object.entries({ '¼': 0.25, '½': 0.5, '¾': 0.75, '1/4': 0.25, '1/2': 0.5, '3/4': 0.75 }),
@@ -24,7 +24,7 @@ export interface Amount {
 }
 
 function parseNumber(text: string): number | null {
-  const [, wholePart = '', fraction = ''] = MIXED_NUMBER.exec(text) ?? [];
+  const [, wholePart = '', fraction = ''] = MIXED_NUMBER_PATTERN.exec(text) ?? [];
   const fractionValue = FRACTION_VALUES.get(fraction);
   return fractionValue === undefined ? parseDecimal(text) : Number(wholePart) + fractionValue;
 }
@@ -37,9 +37,9 @@ export function toItemQuantity({ packCount, size, unit }: Amount): Pick<Item, 'q
 export function parseAmount(text: string): Amount | null {
   const amountText = text
     .toLowerCase()
-    .replace(LEADING_ARTICLE, '1 ')
-    .replace(OUTER_MULTIPLICATION_SIGN, '$1');
-  const [, packCount = '1', sizeText = '', unitText = ''] = AMOUNT.exec(amountText) ?? [];
+    .replace(LEADING_ARTICLE_PATTERN, '1 ')
+    .replace(OUTER_MULTIPLICATION_SIGN_PATTERN, '$1');
+  const [, packCount = '1', sizeText = '', unitText = ''] = AMOUNT_PATTERN.exec(amountText) ?? [];
   const size = parseNumber(sizeText);
   const unit = UNITS_BY_SPELLING.get(unitText);
   if (size === null || !unit) return null;

@@ -6,9 +6,9 @@ import { NUMBERED_NAMES } from './numbered-names';
 /** From "2 x 400 g" down to "12". */
 const AMOUNT_WORD_COUNTS = [4, 3, 2, 1];
 /** The brackets of "(2 l)". */
-const ENCLOSING_BRACKETS = /^\((.*)\)$/;
+const ENCLOSING_BRACKETS_PATTERN = /^\((.*)\)$/;
 /** What joined a name to its amount: "of" in "2 kg of rice", the comma in "rice, 2 kg". */
-const CONNECTORS = /^of |[\s,:–—-]+$/gi;
+const CONNECTORS_PATTERN = /^of |[\s,:–—-]+$/gi;
 
 export type EntryValues = Pick<ShoppingEntry, 'name' | 'quantity'>;
 
@@ -19,8 +19,8 @@ interface Split {
 
 function buildSplit(nameWords: string[], amountWords: string[]): Split {
   return {
-    name: nameWords.join(' ').replace(CONNECTORS, ''),
-    amount: parseAmount(amountWords.join(' ').replace(ENCLOSING_BRACKETS, '$1')),
+    name: nameWords.join(' ').replace(CONNECTORS_PATTERN, ''),
+    amount: parseAmount(amountWords.join(' ').replace(ENCLOSING_BRACKETS_PATTERN, '$1')),
   };
 }
 

@@ -13,9 +13,9 @@ import { BoughtReviewScreen } from './bought-review-screen';
 import { moveToInventory, toItemValues, type Purchase } from './move-to-inventory';
 import { useBoughtEntryQueue } from './use-bought-entry-queue';
 
-type MoveState = { step: 'editingEntry' } | { step: 'reviewingRest'; firstDraft: ItemDraft };
+type MoveState = { step: 'editingEntry' } | { step: 'reviewingRemaining'; firstDraft: ItemDraft };
 
-function NothingToMoveScreen(): ReactNode {
+function EmptyQueueScreen(): ReactNode {
   return (
     <Screen header={<StackHeader exit="close" />}>
       <EmptyState
@@ -35,24 +35,24 @@ export function MoveBoughtScreen(): ReactNode {
   const [state, setState] = useState<MoveState>({ step: 'editingEntry' });
   const position = totalCount - remainingEntries.length + 1;
   const [entry] = remainingEntries;
-  if (!entry) return <NothingToMoveScreen />;
+  if (!entry) return <EmptyQueueScreen />;
 
-  function reviewRest(firstDraft: ItemDraft): void {
-    setState({ step: 'reviewingRest', firstDraft });
+  function reviewRemainingEntries(firstDraft: ItemDraft): void {
+    setState({ step: 'reviewingRemaining', firstDraft });
   }
 
-  function addRest(purchases: Purchase[]): void {
+  function addRemainingEntries(purchases: Purchase[]): void {
     moveToInventory(membership, purchases);
     showToast(`${describeItems(purchases.map(({ draft }) => draft))} put away`);
     finishEntries(remainingEntries);
   }
 
-  if (state.step === 'reviewingRest') {
+  if (state.step === 'reviewingRemaining') {
     return (
       <BoughtReviewScreen
         entries={remainingEntries}
         firstDraft={state.firstDraft}
-        onAdd={addRest}
+        onAdd={addRemainingEntries}
       />
     );
   }
@@ -68,7 +68,7 @@ export function MoveBoughtScreen(): ReactNode {
       }}
       secondaryAction={
         remainingEntries.length > 1
-          ? { label: 'Add the rest at once', onSave: reviewRest }
+          ? { label: 'Add the rest at once', onSave: reviewRemainingEntries }
           : undefined
       }
       onSkip={() => finishEntries([entry])}

@@ -12,13 +12,13 @@ interface BoughtEntryQueue {
 
 /**
  * Queues the entries that were ticked when the screen opened. An entry that another member unticks or
- * removes leaves the queue, so that two people who put one shop away create each item once.
+ * removes leaves the queue, so that two members who move the same entries create each item once.
  */
 export function useBoughtEntryQueue(): BoughtEntryQueue {
   const boughtEntries = useShoppingEntries().rows.filter((entry) => entry.bought);
   const [initialIds] = useState(() => new Set(boughtEntries.map(({ id }) => id)));
   const [finishedIds, setFinishedIds] = useState<string[]>([]);
-  // Keeps the last step on screen while it animates away.
+  // Keeps the last step rendered during the exit animation.
   const [retainedEntries, setRetainedEntries] = useState<ShoppingEntry[] | null>(null);
   const remainingEntries =
     retainedEntries ??

@@ -2,14 +2,14 @@ import { useState } from 'react';
 import type { Item } from '../../services/api/types';
 import { useItems } from './item-queries';
 
-interface OpenItem {
+interface ActiveItem {
   /** Undefined when the item is not, or no longer, in the inventory. */
   item: Item | undefined;
-  /** Keeps `item` as it is, so that a screen that removes it stays whole while it animates away. */
+  /** Keeps `item` as it is, so that a screen that removes it still renders it during the exit animation. */
   retainItem: () => void;
 }
 
-export function useOpenItem(itemId: string): OpenItem {
+export function useActiveItem(itemId: string): ActiveItem {
   const activeItem = useItems().rows.find(({ id }) => id === itemId);
   const [retainedItem, setRetainedItem] = useState<Item | null>(null);
   return {

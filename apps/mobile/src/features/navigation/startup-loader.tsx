@@ -5,20 +5,20 @@ import boldFont from 'pretendard-std/dist/public/static/PretendardStd-Bold.otf';
 import mediumFont from 'pretendard-std/dist/public/static/PretendardStd-Medium.otf';
 import semiBoldFont from 'pretendard-std/dist/public/static/PretendardStd-SemiBold.otf';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useWriteQueue } from '../../services/sync/write-queue';
+import { useWriteQueueStore } from '../../services/sync/write-queue';
 import { fontFamilies } from '../../shared/theme';
 import { useStoredSession } from '../auth/use-stored-session';
 
 function useStoredWriteQueue(): boolean {
   const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
-    void Promise.resolve(useWriteQueue.persist.rehydrate()).then(() => setIsRestored(true));
+    void Promise.resolve(useWriteQueueStore.persist.rehydrate()).then(() => setIsRestored(true));
   }, []);
   return isRestored;
 }
 
 /** Keeps the splash screen until everything stored on the phone is loaded. It awaits no request. */
-export function StartupGate({ children }: { children: ReactNode }): ReactNode {
+export function StartupLoader({ children }: { children: ReactNode }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({
     [fontFamilies.medium]: mediumFont,
     [fontFamilies.semiBold]: semiBoldFont,

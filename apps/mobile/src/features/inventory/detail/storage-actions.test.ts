@@ -1,5 +1,5 @@
 import { buildItem, TODAY } from '../../../../testing/factories';
-import { listStorageChanges, proposeEdits } from './storage-changes';
+import { listStorageActions, proposeChanges } from './storage-actions';
 
 test.each([
   ['a fresh food', { daysLeft: 2 }, ['freeze', 'open']],
@@ -8,19 +8,19 @@ test.each([
   ['a frozen food', { location: 'freezer' as const }, ['thaw']],
   ['a food that does not freeze', { name: 'Lettuce' }, ['open']],
 ])('%s offers the fitting changes', (_description, fields, expected) => {
-  expect(listStorageChanges(buildItem(fields), TODAY)).toEqual(expected);
+  expect(listStorageActions(buildItem(fields), TODAY)).toEqual(expected);
 });
 
 test('opening does not extend a date', () => {
-  const edits = proposeEdits('open', buildItem({ name: 'Milk', daysLeft: 1 }), TODAY);
+  const changes = proposeChanges('open', buildItem({ name: 'Milk', daysLeft: 1 }), TODAY);
 
-  expect(edits.expiry_date).toBe('2027-01-09');
+  expect(changes.expiry_date).toBe('2027-01-09');
 });
 
 test('an opened tin goes in the fridge for a few days', () => {
   const tin = buildItem({ name: 'Baked beans', location: 'pantry', daysLeft: 400 });
 
-  expect(proposeEdits('open', tin, TODAY)).toEqual({
+  expect(proposeChanges('open', tin, TODAY)).toEqual({
     opened: true,
     location: 'fridge',
     expiry_date: '2027-01-11',
@@ -30,11 +30,11 @@ test('an opened tin goes in the fridge for a few days', () => {
 test('thawing shortens the date', () => {
   const frozenMilk = buildItem({ name: 'Milk', location: 'freezer', daysLeft: 60 });
 
-  expect(proposeEdits('thaw', frozenMilk, TODAY).expiry_date).toBe('2027-01-10');
+  expect(proposeChanges('thaw', frozenMilk, TODAY).expiry_date).toBe('2027-01-10');
 });
 
 test("freezing proposes the food's own freezer life", () => {
-  const edits = proposeEdits('freeze', buildItem({ name: 'Salmon', daysLeft: 1 }), TODAY);
+  const changes = proposeChanges('freeze', buildItem({ name: 'Salmon', daysLeft: 1 }), TODAY);
 
-  expect(edits.expiry_date).toBe('2027-03-09');
+  expect(changes.expiry_date).toBe('2027-03-09');
 });

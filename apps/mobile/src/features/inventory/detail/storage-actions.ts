@@ -6,37 +6,37 @@ import { isExpired } from '../urgency';
 
 const MAX_THAWED_DAYS = 2;
 
-export type StorageChange = 'freeze' | 'thaw' | 'open';
+export type StorageAction = 'freeze' | 'thaw' | 'open';
 
-type ProposedEdits = Pick<Item, 'location' | 'expiry_date' | 'opened'>;
+type ProposedChanges = Pick<Item, 'location' | 'expiry_date' | 'opened'>;
 
 function getEarlierDate(currentDate: IsoDate | null, proposedDate: IsoDate): IsoDate {
   return currentDate !== null && currentDate < proposedDate ? currentDate : proposedDate;
 }
 
-/** A food that the dictionary does not know is assumed to freeze. */
+/** A food that is not in the dictionary is assumed to be freezable. */
 export function canFreeze(item: Item, today: IsoDate): boolean {
   if (item.location === 'freezer' || isExpired(item, today)) return false;
   const food = findFood(item.name);
   return !food || food.shelfDays.freezer !== undefined;
 }
 
-export function listStorageChanges(item: Item, today: IsoDate): StorageChange[] {
+export function listStorageActions(item: Item, today: IsoDate): StorageAction[] {
   if (item.location === 'freezer') return ['thaw'];
-  const changes: StorageChange[] = [];
-  if (canFreeze(item, today)) changes.push('freeze');
-  if (!item.opened) changes.push('open');
-  return changes;
+  const actions: StorageAction[] = [];
+  if (canFreeze(item, today)) actions.push('freeze');
+  if (!item.opened) actions.push('open');
+  return actions;
 }
 
 /** Proposes where an item goes and when it expires. Only freezing can move the date later. */
-export function proposeEdits(change: StorageChange, item: Item, today: IsoDate): ProposedEdits {
+export function proposeChanges(action: StorageAction, item: Item, today: IsoDate): ProposedChanges {
   const food = findFood(item.name);
   const { opened, location, expiry_date } = item;
   const shortenExpiry = (dayCount: number): IsoDate =>
     getEarlierDate(expiry_date, addDaysToIsoDate(today, dayCount));
 
-  switch (change) {
+  switch (action) {
     case 'freeze': {
       const freezerDays = food?.shelfDays.freezer ?? DEFAULT_FREEZER_DAYS;
       return { opened, location: 'freezer', expiry_date: addDaysToIsoDate(today, freezerDays) };

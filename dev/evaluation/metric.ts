@@ -1,4 +1,4 @@
-export interface Measure {
+export interface Metric {
   name: string;
   correctCount: number;
   totalCount: number;
