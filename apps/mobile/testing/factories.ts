@@ -5,6 +5,7 @@ import type {
   Household,
   Item,
   Profile,
+  RecipeResponse,
   SeedKey,
   ShoppingEntry,
 } from '../src/services/api/types';
@@ -121,4 +122,21 @@ export function buildItem({
 
 export function buildShoppingEntry(overrides: Partial<ShoppingEntry> = {}): ShoppingEntry {
   return { ...buildRow(), name: 'Rice', quantity: null, bought: false, ...overrides };
+}
+
+export function buildRecipe(
+  title: string,
+  ingredients: string[],
+  overrides: Partial<RecipeResponse> = {},
+): RecipeResponse {
+  return {
+    id: title,
+    title,
+    image: null,
+    ingredients,
+    ingredient_count: ingredients.length,
+    total_minutes: 20,
+    source_url: `https://example.com/${encodeURIComponent(title)}`,
+    ...overrides,
+  };
 }

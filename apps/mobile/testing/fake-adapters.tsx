@@ -5,6 +5,7 @@ import type { Adapters } from '../src/adapters/adapters-context';
 import type { CameraViewProps, ScannedBarcode } from '../src/adapters/camera';
 import type { DateTimePickerProps } from '../src/adapters/date-time-picker';
 import type { Notifications } from '../src/adapters/notifications';
+import type { PermissionStatus } from '../src/adapters/permission-status';
 import type { TokenStorage } from '../src/adapters/token-storage';
 
 const PHOTO_URI = 'file:///cache/photo.jpg';
@@ -87,4 +88,10 @@ export function createFakeAdapters() {
     textRecognizer: { recognizeText: createAsyncMock({ status: 'recognized', lines: [] }) },
     tokenStorage: createFakeTokenStorage(),
   });
+}
+
+export function createAdaptersWithPermission(permission: PermissionStatus) {
+  const adapters = createFakeAdapters();
+  adapters.notifications.getPermission.mockResolvedValue(permission);
+  return adapters;
 }

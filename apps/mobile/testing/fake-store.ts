@@ -25,6 +25,12 @@ export class FakeStore {
     };
   }
 
+  /** Returns the names in alphabetical order. */
+  listUsedItemNames(): string[] {
+    const usedItems = this.items.filter(({ status }) => status === 'used');
+    return usedItems.map(({ name }) => name).sort();
+  }
+
   saveItem(values: Item): Item {
     const item = { ...values, revision: ++this.revision };
     this.items = [...this.items.filter(({ id }) => id !== item.id), item];

@@ -36,7 +36,7 @@ function toFakeRequest(config: InternalAxiosRequestConfig<unknown>): FakeRequest
 }
 
 /** Returns an axios adapter that answers every request from `handleRequest`. */
-export function createFakeAdapter(
+export function createAxiosAdapter(
   handleRequest: (request: FakeRequest) => Promise<FakeOutcome>,
 ): AxiosAdapter {
   return async (config) => {

@@ -12,7 +12,7 @@ import { hideToast } from '../src/services/toast-store';
 import { buildToken, NOW } from './factories';
 import { createFakeAdapters } from './fake-adapters';
 import { FakeServer, type ServerData } from './fake-server';
-import { createFakeAdapter } from './fake-transport';
+import { createAxiosAdapter } from './fake-transport';
 
 const ROUTES_DIRECTORY = `${__dirname}/../app`;
 const SETTLE_STEP_MS = 20;
@@ -57,7 +57,7 @@ async function launchApp(
   url: string,
 ) {
   resetProcessState();
-  apiClient.defaults.adapter = createFakeAdapter((request) => server.handleRequest(request));
+  apiClient.defaults.adapter = createAxiosAdapter((request) => server.handleRequest(request));
   Object.assign(globalThis, { WebSocket: jest.fn(() => server.openSocket()) });
   const { getPathname } = renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,

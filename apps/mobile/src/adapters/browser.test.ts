@@ -3,7 +3,7 @@ import { browser } from './browser';
 
 jest.mock('expo-web-browser');
 
-it('opens a page in the in-app browser', async () => {
+test('opens a page in the in-app browser', async () => {
   await browser.openPage('https://example.com/soup');
 
   expect(openBrowserAsync).toHaveBeenCalledWith('https://example.com/soup');

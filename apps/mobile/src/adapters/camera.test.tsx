@@ -17,13 +17,13 @@ function createPermission(status: PermissionStatus) {
   } as const;
 }
 
-it.each(Object.values(PermissionStatus))('reads the permission status "%s"', async (status) => {
+test.each(Object.values(PermissionStatus))('reads the permission status "%s"', async (status) => {
   jest.spyOn(ExpoCamera, 'getCameraPermissionsAsync').mockResolvedValue(createPermission(status));
 
   expect(await camera.getPermission()).toBe(status);
 });
 
-it('returns the answer to the permission prompt', async () => {
+test('returns the answer to the permission prompt', async () => {
   jest
     .spyOn(ExpoCamera, 'requestCameraPermissionsAsync')
     .mockResolvedValue(createPermission(PermissionStatus.DENIED));
@@ -31,19 +31,19 @@ it('returns the answer to the permission prompt', async () => {
   expect(await camera.requestPermission()).toBe('denied');
 });
 
-it('switches the native torch on', () => {
+test('switches the native torch on', () => {
   renderCameraView({ isTorchOn: true });
 
   expect(screen.root).toHaveProp('enableTorch', true);
 });
 
-it('keeps the native scanner enabled without a listener', () => {
+test('keeps the native scanner enabled without a listener', () => {
   renderCameraView({});
 
   expect(screen.root).toHaveProp('barcodeScannerEnabled', true);
 });
 
-it('reports a scanned barcode', () => {
+test('reports a scanned barcode', () => {
   const onBarcodeScanned = jest.fn();
   renderCameraView({ onBarcodeScanned });
 
@@ -54,7 +54,7 @@ it('reports a scanned barcode', () => {
   expect(onBarcodeScanned).toHaveBeenCalledWith({ type: 'ean13', data: '5012345678900' });
 });
 
-it('prefers the raw value of a barcode to its display value', () => {
+test('prefers the raw value of a barcode to its display value', () => {
   const onBarcodeScanned = jest.fn();
   const raw = '10AB1\u001d17270331';
   renderCameraView({ onBarcodeScanned });
@@ -66,7 +66,7 @@ it('prefers the raw value of a barcode to its display value', () => {
   expect(onBarcodeScanned).toHaveBeenCalledWith({ type: 'datamatrix', data: raw });
 });
 
-it('reports a camera that cannot start', () => {
+test('reports a camera that cannot start', () => {
   const onMountError = jest.fn();
   renderCameraView({ onMountError });
 
@@ -75,7 +75,7 @@ it('reports a camera that cannot start', () => {
   expect(onMountError).toHaveBeenCalledTimes(1);
 });
 
-it('returns the URI of a picture', async () => {
+test('returns the URI of a picture', async () => {
   const ref = createRef<CameraHandle>();
   const picture = {
     uri: 'file:///cache/picture.jpg',

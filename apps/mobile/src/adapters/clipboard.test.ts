@@ -3,7 +3,7 @@ import { clipboard } from './clipboard';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
-it('copies text to the system clipboard', async () => {
+test('copies text to the system clipboard', async () => {
   await clipboard.copyText('K7MQ4TZP');
 
   expect(setStringAsync).toHaveBeenCalledWith('K7MQ4TZP');

@@ -26,13 +26,13 @@ function getDialogOptions() {
   return jest.mocked(DateTimePickerAndroid.open).mock.lastCall?.[0];
 }
 
-it('opens the dialog at the given value', () => {
+test('opens the dialog at the given value', () => {
   render(createPicker());
 
   expect(getDialogOptions()).toMatchObject({ mode: 'time', value: INITIAL_TIME });
 });
 
-it('does not reset the open dialog when its parent renders again', () => {
+test('does not reset the open dialog when its parent renders again', () => {
   render(createPicker());
 
   screen.rerender(createPicker());
@@ -40,7 +40,7 @@ it('does not reset the open dialog when its parent renders again', () => {
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
-it('passes the selection to the latest onConfirm', () => {
+test('passes the selection to the latest onConfirm', () => {
   const onConfirm = jest.fn();
   render(createPicker());
   screen.rerender(createPicker({ onConfirm }));
@@ -50,7 +50,7 @@ it('passes the selection to the latest onConfirm', () => {
   expect(onConfirm).toHaveBeenCalledWith(SELECTED_TIME);
 });
 
-it('reports a cancelled dialog', () => {
+test('reports a cancelled dialog', () => {
   const onDismiss = jest.fn();
   render(createPicker({ onDismiss }));
 
@@ -59,7 +59,7 @@ it('reports a cancelled dialog', () => {
   expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
-it('closes the dialog when it unmounts', () => {
+test('closes the dialog when it unmounts', () => {
   render(createPicker());
 
   screen.unmount();

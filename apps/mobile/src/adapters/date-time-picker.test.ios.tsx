@@ -22,7 +22,7 @@ function renderNativePicker(mode: DateTimePickerProps['mode'] = 'date') {
   return screen.UNSAFE_getByType(NativeDateTimePicker);
 }
 
-it.each([
+test.each([
   ['date', 'inline'],
   ['time', 'spinner'],
 ] as const)('shows the %s picker in the %s style', (mode, display) => {
@@ -32,13 +32,13 @@ it.each([
   );
 });
 
-it('does not confirm a selection before Done is pressed', () => {
+test('does not confirm a selection before Done is pressed', () => {
   fireEvent(renderNativePicker(), 'valueChange', {}, SELECTED_DATE);
 
   expect(onConfirm).not.toHaveBeenCalled();
 });
 
-it('confirms the selected date on Done', () => {
+test('confirms the selected date on Done', () => {
   fireEvent(renderNativePicker(), 'valueChange', {}, SELECTED_DATE);
 
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
@@ -46,7 +46,7 @@ it('confirms the selected date on Done', () => {
   expect(onConfirm).toHaveBeenCalledWith(SELECTED_DATE);
 });
 
-it('confirms the initial date when nothing was selected', () => {
+test('confirms the initial date when nothing was selected', () => {
   renderNativePicker();
 
   fireEvent.press(screen.getByRole('button', { name: 'Done' }));
@@ -54,7 +54,7 @@ it('confirms the initial date when nothing was selected', () => {
   expect(onConfirm).toHaveBeenCalledWith(INITIAL_DATE);
 });
 
-it('dismisses on Cancel', () => {
+test('dismisses on Cancel', () => {
   renderNativePicker();
 
   fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));

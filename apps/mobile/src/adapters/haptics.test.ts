@@ -3,7 +3,7 @@ import { haptics } from './haptics';
 
 jest.mock('expo-haptics');
 
-it('plays a light impact', () => {
+test('plays a light impact', () => {
   haptics.playLightImpact();
 
   expect(impactAsync).toHaveBeenCalledWith('light');

@@ -38,7 +38,7 @@ function emitOnSubscription(addListener: jest.Mock, event: unknown) {
 }
 
 describe('permission', () => {
-  it.each([
+  test.each([
     [{ status: 'granted', canAskAgain: true }, 'granted'],
     [{ status: 'undetermined', canAskAgain: true, ios: { status: PROVISIONAL } }, 'granted'],
     [{ status: 'undetermined', canAskAgain: true }, 'undetermined'],
@@ -50,7 +50,7 @@ describe('permission', () => {
     expect(await notifications.getPermission()).toBe(expectedStatus);
   });
 
-  it.each(['granted', 'denied'])('returns the answer "%s" to the prompt', async (status) => {
+  test.each(['granted', 'denied'])('returns the answer "%s" to the prompt', async (status) => {
     library.requestPermissionsAsync.mockResolvedValue({ status, canAskAgain: true });
 
     expect(await notifications.requestPermission()).toBe(status);
@@ -58,7 +58,7 @@ describe('permission', () => {
 });
 
 describe('display', () => {
-  it('creates the expiry channels only on Android', async () => {
+  test('creates the expiry channels only on Android', async () => {
     const expectedCalls =
       Platform.OS === 'android'
         ? [
@@ -72,7 +72,7 @@ describe('display', () => {
     expect(library.setNotificationChannelAsync.mock.calls).toEqual(expectedCalls);
   });
 
-  it('shows a banner for a notification that arrives in the foreground', async () => {
+  test('shows a banner for a notification that arrives in the foreground', async () => {
     notifications.enableForegroundDisplay();
 
     const handler = jest.mocked(ExpoNotifications.setNotificationHandler).mock.lastCall?.[0];
@@ -82,7 +82,7 @@ describe('display', () => {
 });
 
 describe('push token', () => {
-  it('returns the native token with its platform', async () => {
+  test('returns the native token with its platform', async () => {
     library.getDevicePushTokenAsync.mockResolvedValue(NATIVE_TOKEN);
 
     expect(await notifications.getPushToken()).toEqual({
@@ -91,7 +91,7 @@ describe('push token', () => {
     });
   });
 
-  it('reports a changed token', () => {
+  test('reports a changed token', () => {
     const listener = jest.fn();
     emitOnSubscription(library.addPushTokenListener, NATIVE_TOKEN);
 
@@ -100,13 +100,13 @@ describe('push token', () => {
     expect(listener).toHaveBeenCalledWith({ token: 'device-token', platform: Platform.OS });
   });
 
-  it('has no token in Expo Go', async () => {
+  test('has no token in Expo Go', async () => {
     jest.mocked(isRunningInExpoGo).mockReturnValueOnce(true);
 
     expect(await notifications.getPushToken()).toBeNull();
   });
 
-  it('does not subscribe to token changes in Expo Go', () => {
+  test('does not subscribe to token changes in Expo Go', () => {
     jest.mocked(isRunningInExpoGo).mockReturnValueOnce(true);
 
     notifications.addPushTokenListener(jest.fn());
@@ -116,7 +116,7 @@ describe('push token', () => {
 });
 
 describe('taps', () => {
-  it('reports the data of a tapped notification', () => {
+  test('reports the data of a tapped notification', () => {
     const listener = jest.fn();
     emitOnSubscription(library.addNotificationResponseReceivedListener, TAP_RESPONSE);
 
@@ -125,7 +125,7 @@ describe('taps', () => {
     expect(listener).toHaveBeenCalledWith({ url: '/expiring' });
   });
 
-  it('removes the native subscription on unsubscribe', () => {
+  test('removes the native subscription on unsubscribe', () => {
     const subscription = emitOnSubscription(
       library.addNotificationResponseReceivedListener,
       TAP_RESPONSE,
@@ -137,7 +137,7 @@ describe('taps', () => {
     expect(subscription.remove).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
+  test.each([
     [TAP_RESPONSE, { url: '/expiring' }],
     [null, null],
   ])('reads the launch response %j', (response, expectedData) => {
@@ -146,7 +146,7 @@ describe('taps', () => {
     expect(notifications.consumeLaunchTap()).toEqual(expectedData);
   });
 
-  it('clears the launch response once it has been read', () => {
+  test('clears the launch response once it has been read', () => {
     library.getLastNotificationResponse.mockReturnValue(TAP_RESPONSE);
 
     notifications.consumeLaunchTap();

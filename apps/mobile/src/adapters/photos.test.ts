@@ -44,32 +44,32 @@ beforeEach(() => {
   mockImage(3024, 4032);
 });
 
-it.each(['takePhoto', 'pickPhoto'] as const)(
+test.each(['takePhoto', 'pickPhoto'] as const)(
   '%s returns an upright copy of the photo',
   async (method) => {
     expect(await photos[method]()).toEqual({ status: 'picked', uri: SAVED_URI });
   },
 );
 
-it('reports a denied camera permission', async () => {
+test('reports a denied camera permission', async () => {
   imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
   expect(await photos.takePhoto()).toEqual({ status: 'permissionDenied' });
 });
 
-it('reports a cancelled picker', async () => {
+test('reports a cancelled picker', async () => {
   imagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await photos.pickPhoto()).toEqual({ status: 'cancelled' });
 });
 
-it('creates a multipart file part for the upload', async () => {
+test('creates a multipart file part for the upload', async () => {
   const part = await photos.createUploadPart(ORIGINAL_URI);
 
   expect(part).toEqual({ uri: SAVED_URI, name: 'photo.jpg', type: 'image/jpeg' });
 });
 
-it.each([
+test.each([
   [3024, 4032, { height: 2048 }],
   [4032, 3024, { width: 2048 }],
 ])('limits the longer edge of a %d x %d upload', async (width, height, expectedSize) => {
@@ -80,7 +80,7 @@ it.each([
   expect(context.resize).toHaveBeenCalledWith(expectedSize);
 });
 
-it('does not enlarge a small upload', async () => {
+test('does not enlarge a small upload', async () => {
   const { context } = mockImage(600, 2048);
 
   await photos.createUploadPart(ORIGINAL_URI);
@@ -88,7 +88,7 @@ it('does not enlarge a small upload', async () => {
   expect(context.resize).not.toHaveBeenCalled();
 });
 
-it('releases the native bitmap', async () => {
+test('releases the native bitmap', async () => {
   const { image } = mockImage(3024, 4032);
 
   await photos.createUploadPart(ORIGINAL_URI);

@@ -7,7 +7,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const CSV_FILE = { name: 'items.csv', mimeType: 'text/csv', content: 'name\nCrème fraîche' };
 
-it('passes text to the share sheet', async () => {
+test('passes text to the share sheet', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
   await sharing.shareText('Milk, eggs');
@@ -15,7 +15,7 @@ it('passes text to the share sheet', async () => {
   expect(share).toHaveBeenCalledWith({ message: 'Milk, eggs' });
 });
 
-it('passes a file in the cache to the share sheet', async () => {
+test('passes a file in the cache to the share sheet', async () => {
   await sharing.shareFile(CSV_FILE);
 
   expect(shareAsync).toHaveBeenCalledWith(new File(Paths.cache, 'items.csv').uri, {
@@ -23,7 +23,7 @@ it('passes a file in the cache to the share sheet', async () => {
   });
 });
 
-it('replaces the content of an earlier file with the same name', async () => {
+test('replaces the content of an earlier file with the same name', async () => {
   await sharing.shareFile({ ...CSV_FILE, content: 'name\nAn earlier, longer export' });
 
   await sharing.shareFile(CSV_FILE);

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { systemSettings } from './system-settings';
 
-it('opens the system settings of the app', async () => {
+test('opens the system settings of the app', async () => {
   await systemSettings.openSettings();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);

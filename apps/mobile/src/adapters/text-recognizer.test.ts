@@ -24,25 +24,25 @@ beforeEach(() => {
   });
 });
 
-it('passes the photo to ML Kit', async () => {
+test('passes the photo to ML Kit', async () => {
   await textRecognizer.recognizeText(PHOTO_URI);
 
   expect(TextRecognition.recognize).toHaveBeenCalledWith(PHOTO_URI);
 });
 
-it('returns the lines of every block with their frames', async () => {
+test('returns the lines of every block with their frames', async () => {
   const result = await textRecognizer.recognizeText(PHOTO_URI);
 
   expect(result).toEqual({ status: 'recognized', lines: [MILK_LINE, PRICE_LINE] });
 });
 
-it('is not available in Expo Go', async () => {
+test('is not available in Expo Go', async () => {
   jest.mocked(isRunningInExpoGo).mockReturnValueOnce(true);
 
   expect(await textRecognizer.recognizeText(PHOTO_URI)).toEqual({ status: 'notAvailable' });
 });
 
-it('rejects when ML Kit fails', async () => {
+test('rejects when ML Kit fails', async () => {
   jest.mocked(TextRecognition.recognize).mockRejectedValue(new Error('Text recognition failed'));
 
   await expect(textRecognizer.recognizeText(PHOTO_URI)).rejects.toThrow('Text recognition failed');

@@ -12,13 +12,13 @@ jest.mock('expo-secure-store', () => ({
 
 beforeEach(() => mockKeychain.clear());
 
-it('reads the token that was written', async () => {
+test('reads the token that was written', async () => {
   await tokenStorage.writeToken('token-a');
 
   expect(await tokenStorage.readToken()).toBe('token-a');
 });
 
-it('reads null after the token is deleted', async () => {
+test('reads null after the token is deleted', async () => {
   await tokenStorage.writeToken('token-a');
 
   await tokenStorage.deleteToken();
@@ -26,7 +26,7 @@ it('reads null after the token is deleted', async () => {
   expect(await tokenStorage.readToken()).toBeNull();
 });
 
-it('excludes the token from a restore on another phone', async () => {
+test('excludes the token from a restore on another phone', async () => {
   await tokenStorage.writeToken('token-a');
 
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith(expect.any(String), 'token-a', {
@@ -34,11 +34,11 @@ it('excludes the token from a restore on another phone', async () => {
   });
 });
 
-it('starts with no signed-out tokens', async () => {
+test('starts with no signed-out tokens', async () => {
   expect(await tokenStorage.readSignedOutTokens()).toEqual([]);
 });
 
-it('keeps the signed-out tokens when the session token is deleted', async () => {
+test('keeps the signed-out tokens when the session token is deleted', async () => {
   await tokenStorage.writeSignedOutTokens(['token-a', 'token-b']);
 
   await tokenStorage.deleteToken();

@@ -1,9 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { restoreNetwork } from '../../testing/app-events';
 import { buildItem } from '../../testing/factories';
 import { FakeServer } from '../../testing/fake-server';
 import { addItemManually, getCardNames } from '../../testing/item-cards';
 import { advanceTime, renderApp } from '../../testing/render-app';
+import { readStoredData } from '../../testing/session-scenarios';
 import storageVersion1 from '../../testing/stored-data/version-1.json';
 
 const DAY_MS = 86_400_000;
@@ -42,10 +43,7 @@ test('a failed refetch does not put the token in storage', async () => {
   server.network = 'offline';
   await restartApp();
 
-  await advanceTime(2000);
-
-  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-  expect(JSON.stringify(entries)).not.toContain(await adapters.tokenStorage.readToken());
+  expect(await readStoredData()).not.toContain(await adapters.tokenStorage.readToken());
 });
 
 test('a write queued 14 days ago is sent once', async () => {
@@ -54,8 +52,7 @@ test('a write queued 14 days ago is sent once', async () => {
   await addItemManually('Bread');
   await restartApp({ closedDurationMs: 14 * DAY_MS });
 
-  server.network = 'online';
-  await advanceTime(60_000);
+  await restoreNetwork(server);
 
   expect(server.getRequests('POST /items')).toHaveLength(1);
 });

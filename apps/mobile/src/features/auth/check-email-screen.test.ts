@@ -25,7 +25,7 @@ test.each([
   });
 });
 
-test('a sign-up link carries the new profile', async () => {
+test('a sign-up link request includes the new profile', async () => {
   const { server } = await renderFormWithEmail();
   await pressControl('radio', 'Sign up');
   await fillField('Your name', 'Alex');

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { navigateTo } from '../../../testing/app-events';
 import { buildItem, buildProfile, buildToken } from '../../../testing/factories';
 import { FakeServer } from '../../../testing/fake-server';
 import { buildErrorResponse } from '../../../testing/fake-transport';
 import { getCardNames } from '../../../testing/item-cards';
-import { fillField, pressButton, renderApp, settleApp } from '../../../testing/render-app';
+import { fillField, pressButton, renderApp } from '../../../testing/render-app';
 import { readStoredData } from '../../../testing/session-scenarios';
 
 const LINK_URL = '/email-link?token=abc';
@@ -24,11 +25,6 @@ function launchFromLink(server = createServer()) {
   return renderApp({ server, url: LINK_URL, isSignedIn: false });
 }
 
-async function openLinkInRunningApp() {
-  act(() => router.navigate(LINK_URL));
-  await settleApp();
-}
-
 describe('while signed out', () => {
   test('a link that launches the app opens Inventory', async () => {
     await launchFromLink();
@@ -41,7 +37,7 @@ describe('while signed out', () => {
     server.profile.household_id = null;
     const { getPathname } = await renderApp({ server, isSignedIn: false });
 
-    await openLinkInRunningApp();
+    await navigateTo(LINK_URL);
 
     expect(getPathname()).toBe('/household-setup');
   });
@@ -81,7 +77,7 @@ describe('while signed in', () => {
   async function renderPrompt(server = createServer()) {
     const app = await renderApp({ server });
     const previousToken = await app.adapters.tokenStorage.readToken();
-    await openLinkInRunningApp();
+    await navigateTo(LINK_URL);
     return { ...app, previousToken };
   }
 

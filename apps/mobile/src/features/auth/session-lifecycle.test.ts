@@ -1,28 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { restoreNetwork } from '../../../testing/app-events';
 import { buildItem, buildProfile, buildToken, USER_ID } from '../../../testing/factories';
 import type { FakeServer } from '../../../testing/fake-server';
 import { buildErrorResponse } from '../../../testing/fake-transport';
 import { getCardNames } from '../../../testing/item-cards';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderApp,
-  settleApp,
-} from '../../../testing/render-app';
+import { fillField, pressButton, renderApp } from '../../../testing/render-app';
 import {
   openHouseholdTab,
   readStoredData,
   renderAppWithTwoQueuedWrites,
 } from '../../../testing/session-scenarios';
-
-const RECONNECTION_DELAY_MS = 3000;
-
-async function reconnectServer(server: FakeServer) {
-  server.network = 'online';
-  await advanceTime(RECONNECTION_DELAY_MS);
-  await settleApp();
-}
 
 async function signInAs(server: FakeServer, userId: string) {
   server.network = 'online';
@@ -68,12 +55,8 @@ describe('a 401 while two writes are queued', () => {
   async function renderRejectedSession() {
     const app = await renderAppWithTwoQueuedWrites();
     app.server.setRoute('(?!GET /health).*', () => buildErrorResponse(401, 'unauthenticated'));
-    await reconnectServer(app.server);
+    await restoreNetwork(app.server);
     return app;
-  }
-
-  function listUsedItemNames(server: FakeServer) {
-    return server.store.items.filter(({ status }) => status === 'used').map(({ name }) => name);
   }
 
   test('opens Sign in', async () => {
@@ -87,7 +70,7 @@ describe('a 401 while two writes are queued', () => {
 
     await signInAs(server, USER_ID);
 
-    expect(listUsedItemNames(server)).toEqual(['Milk', 'Eggs']);
+    expect(server.store.listUsedItemNames()).toEqual(['Eggs', 'Milk']);
   });
 
   test('sends neither for another user', async () => {
@@ -95,7 +78,7 @@ describe('a 401 while two writes are queued', () => {
 
     await signInAs(server, 'sam');
 
-    expect(listUsedItemNames(server)).toEqual([]);
+    expect(server.store.listUsedItemNames()).toEqual([]);
   });
 
   test('shows neither to another user', async () => {
@@ -125,7 +108,7 @@ describe('signing out offline', () => {
     expect(screen.getByText("2 changes haven't synced yet and will be lost.")).toBeOnTheScreen();
   });
 
-  test('lasts over a restart', async () => {
+  test('persists across a restart', async () => {
     const { restartApp } = await signOutOffline();
 
     await restartApp();
@@ -149,7 +132,7 @@ describe('signing out offline', () => {
     const { server, token, restartApp } = await signOutOffline();
     await restartApp();
 
-    await reconnectServer(server);
+    await restoreNetwork(server);
 
     expect(server.getRequests('POST /auth/logout')).toMatchObject([
       { headers: { Authorization: `Bearer ${String(token)}` } },
@@ -166,7 +149,7 @@ describe('signing out offline', () => {
       const { server, adapters } = await signOutOffline();
       server.setRoute('POST /auth/logout', () => response);
 
-      await reconnectServer(server);
+      await restoreNetwork(server);
 
       expect(await adapters.tokenStorage.readSignedOutTokens()).toHaveLength(expectedTokenCount);
     },

@@ -32,7 +32,7 @@ async function fillSignUpForm(password = PASSWORD) {
 }
 
 describe('Sign in', () => {
-  test('a member lands on Inventory', async () => {
+  test('signing in opens Inventory for a member', async () => {
     await renderSignIn();
     await fillSignInForm();
 
@@ -41,7 +41,7 @@ describe('Sign in', () => {
     expect(screen.getByText('Nothing tracked yet')).toBeOnTheScreen();
   });
 
-  test('the session survives a restart', async () => {
+  test('the session persists across a restart', async () => {
     const { restartApp } = await renderSignIn();
     await fillSignInForm();
     await pressButton('Sign in');
@@ -153,7 +153,7 @@ describe('Sign in', () => {
 });
 
 describe('Sign up', () => {
-  test('a new account lands on Household Setup', async () => {
+  test('a new account opens Household Setup', async () => {
     const { getPathname } = await renderSignIn({ profile: buildProfile({ household_id: null }) });
     await fillSignUpForm();
 
@@ -162,7 +162,7 @@ describe('Sign up', () => {
     expect(getPathname()).toBe('/household-setup');
   });
 
-  test("the request carries the device's time zone", async () => {
+  test("the request includes the device's time zone", async () => {
     const { server } = await renderSignIn();
     await fillSignUpForm();
 

@@ -2,7 +2,7 @@ import { findFood, matchFood } from './find-food';
 import { getPlainName } from './food';
 
 describe('findFood', () => {
-  it.each([
+  test.each([
     ['strawberry', 'Strawberries'],
     ['TOMATO', 'Tomatoes'],
     ['cookie', 'Biscuits'],
@@ -15,7 +15,7 @@ describe('findFood', () => {
     expect(findFood(text)?.name).toBe(expectedName);
   });
 
-  it.each([
+  test.each([
     ['zucchini', 'courgette'],
     ['ground beef', 'beef mince'],
     ['heavy cream', 'double cream'],
@@ -24,7 +24,7 @@ describe('findFood', () => {
     expect(findFood(text)).toMatchObject({ name: findFood(synonym)?.name });
   });
 
-  it.each([
+  test.each([
     ['peanut butter', 'Peanut butter'],
     ['coconut milk', 'Coconut milk'],
     ['orange juice', 'Orange juice'],
@@ -35,7 +35,7 @@ describe('findFood', () => {
     expect(findFood(text)?.name).toBe(expectedName);
   });
 
-  it.each([
+  test.each([
     ['mango yoghurt', 'Yoghurt'],
     ['Yogurt, mango', 'Yoghurt'],
     ['cheese & onion crisps', 'Crisps'],
@@ -51,7 +51,7 @@ describe('findFood', () => {
     expect(findFood(text)?.name).toBe(expectedName);
   });
 
-  it.each([
+  test.each([
     ['frozen peas', 'Peas', 'frozen', 'freezer'],
     ['Mango chunks, frozen', 'Frozen mango', 'frozen', 'freezer'],
     ['400 g tin of plum tomatoes', 'Tinned tomatoes', 'canned', 'pantry'],
@@ -66,7 +66,7 @@ describe('findFood', () => {
     expect(findFood(text)).toMatchObject({ name, seedKey, location });
   });
 
-  it.each(['', '  ', '123', 'constructor', 'Widget', 'coconut shampoo', 'chicken cat food'])(
+  test.each(['', '  ', '123', 'constructor', 'Widget', 'coconut shampoo', 'chicken cat food'])(
     'finds no food in "%s"',
     (text) => {
       expect(findFood(text)).toBeUndefined();
@@ -75,17 +75,17 @@ describe('findFood', () => {
 });
 
 describe('matchFood', () => {
-  it('keeps the regional name that the text used', () => {
+  test('keeps the regional name that the text used', () => {
     expect(matchFood('ORGANIC CILANTRO')?.term).toBe('Cilantro');
   });
 
-  it('names the food when only a brand matched', () => {
+  test('names the food when only a brand matched', () => {
     expect(matchFood('Lurpak 250g')?.term).toBe('Butter');
   });
 });
 
 describe('getPlainName', () => {
-  it.each([
+  test.each([
     ['Acme Whole Milk 2L', 'Milk'],
     ['mature cheddar', 'Cheese'],
     ['frozen salmon fillets', 'Salmon'],

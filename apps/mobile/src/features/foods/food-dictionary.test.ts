@@ -7,7 +7,7 @@ import { FOOD_TERMS } from './food-terms';
 import { ILLUSTRATION_ICONS } from './illustration-icons';
 import { SEED_CATEGORY_NAMES } from './seed-categories';
 
-const days = z.int().positive().optional();
+const dayCountSchema = z.int().positive().optional();
 const foodSchema = z.strictObject({
   name: z.string().min(1).max(60),
   synonyms: z.array(z.string().min(1).max(60)),
@@ -17,31 +17,36 @@ const foodSchema = z.strictObject({
   seedKey: z.enum(Object.keys(SEED_CATEGORY_NAMES)),
   location: z.enum(['fridge', 'freezer', 'pantry']),
   illustration: z.enum(Object.keys(ILLUSTRATION_ICONS)),
-  shelfDays: z.strictObject({ fridge: days, freezer: days, pantry: days, opened: days }),
+  shelfDays: z.strictObject({
+    fridge: dayCountSchema,
+    freezer: dayCountSchema,
+    pantry: dayCountSchema,
+    opened: dayCountSchema,
+  }),
 });
 
 const foodsByName = new Map(FOODS.map((food) => [food.name, food]));
 
 describe('the food dictionary', () => {
-  it('holds at least 800 foods', () => {
+  test('holds at least 800 foods', () => {
     expect(foodsByName.size).toBeGreaterThanOrEqual(800);
   });
 
-  it('holds only records of the Food type', () => {
+  test('holds only records of the Food type', () => {
     expect(FOODS.filter((food) => !foodSchema.safeParse(food).success)).toEqual([]);
   });
 
-  it('gives each food a shelf life in its usual location', () => {
+  test('gives each food a shelf life in its usual location', () => {
     expect(FOODS.filter((food) => food.shelfDays[food.location] === undefined)).toEqual([]);
   });
 
-  it('resolves each term to the food that lists it', () => {
+  test('resolves each term to the food that lists it', () => {
     const ambiguousTerms = FOOD_TERMS.filter(({ term, food }) => findFood(term) !== food);
 
     expect(ambiguousTerms.map(({ term }) => term)).toEqual([]);
   });
 
-  it('points each variety at a food that is not itself a variety', () => {
+  test('points each variety at a food that is not itself a variety', () => {
     const genericNames = FOODS.flatMap((food) => food.genericName ?? []);
 
     const invalidNames = genericNames.filter(
@@ -51,15 +56,15 @@ describe('the food dictionary', () => {
     expect(invalidNames).toEqual([]);
   });
 
-  it('ranks only foods that exist as common', () => {
+  test('ranks only foods that exist as common', () => {
     expect(commonFoodNames.filter((name) => !foodsByName.has(name))).toEqual([]);
   });
 
-  it('keeps leftovers in the fridge for 3 days', () => {
+  test('keeps leftovers in the fridge for 3 days', () => {
     expect(findFood('Leftovers')).toMatchObject({ location: 'fridge', shelfDays: { fridge: 3 } });
   });
 
-  it.each(['Lettuce', 'Cucumber', 'Eggs', 'Mayonnaise'])('gives %s no freezer life', (name) => {
+  test.each(['Lettuce', 'Cucumber', 'Eggs', 'Mayonnaise'])('gives %s no freezer life', (name) => {
     expect(foodsByName.get(name)?.shelfDays).not.toHaveProperty('freezer');
   });
 });

@@ -4,17 +4,18 @@ import { FoodIllustration } from './food-illustration';
 
 const PHOTO_URL = 'https://example.com/carrots.jpg';
 
-const queryIllustration = (name: string) =>
-  screen.queryByTestId(`illustration-${name}`, { includeHiddenElements: true });
+function queryIllustration(name: string) {
+  return screen.queryByTestId(`illustration-${name}`, { includeHiddenElements: true });
+}
 
 describe('FoodIllustration', () => {
-  it('prefers the product photo', () => {
+  test('prefers the product photo', () => {
     render(<FoodIllustration name="Carrots" imageUrl={PHOTO_URL} size={32} />);
 
     expect(screen.getByTestId('product-photo')).toBeOnTheScreen();
   });
 
-  it('draws the food when the photo fails to load', () => {
+  test('draws the food when the photo fails to load', () => {
     render(<FoodIllustration name="Carrots" imageUrl={PHOTO_URL} size={32} />);
 
     fireEvent(screen.getByTestId('product-photo'), 'error', { nativeEvent: { error: '404' } });
@@ -22,13 +23,13 @@ describe('FoodIllustration', () => {
     expect(queryIllustration('carrot')).not.toBeNull();
   });
 
-  it('prefers the food to its category', () => {
+  test('prefers the food to its category', () => {
     render(<FoodIllustration name="Acme strawberries 400g" seedKey="produce" size={32} />);
 
     expect(queryIllustration('strawberry')).not.toBeNull();
   });
 
-  it('draws the category of an unknown food', () => {
+  test('draws the category of an unknown food', () => {
     render(<FoodIllustration name="Stinking Bishop" seedKey="dairy" size={32} />);
 
     expect(queryIllustration('cheese-wedge')).not.toBeNull();

@@ -1,7 +1,7 @@
 import { inferCategoryName, inferSeedKey } from './infer-category';
 
 describe('inferCategoryName', () => {
-  it.each([
+  test.each([
     ['Acme Greek Style Yogurt with Honey 500g', 'Dairy'],
     ['Pork & Apple Sausages', 'Meat'],
     ['Lemon Pepper Salmon Fillets', 'Fish'],
@@ -12,23 +12,23 @@ describe('inferCategoryName', () => {
     ['Honey & Almond Granola', 'Dry goods'],
     ['Orange Juice with Bits', 'Drinks'],
     ['Crunchy Peanut Butter', 'Other'],
-  ])('files "%s" under %s', (title, expectedName) => {
+  ])('categorizes "%s" as %s', (title, expectedName) => {
     expect(inferCategoryName(title)).toBe(expectedName);
   });
 
-  it('prefers a cue word to a flavour', () => {
+  test('prefers a cue word to a flavour', () => {
     expect(inferCategoryName('Sparkling Rhubarb')).toBe('Drinks');
   });
 
-  it('prefers a definite food to a cue word', () => {
+  test('prefers a definite food to a cue word', () => {
     expect(inferCategoryName('Zero Sugar Yogurt')).toBe('Dairy');
   });
 
-  it('corrects a misspelt food', () => {
+  test('corrects a misspelt food', () => {
     expect(inferCategoryName('Gorgonzolla')).toBe('Dairy');
   });
 
-  it.each(['', 'Acme Original', 'Lemon washing-up liquid', 'Energy saving light bulb'])(
+  test.each(['', 'Acme Original', 'Lemon washing-up liquid', 'Energy saving light bulb'])(
     'leaves "%s" as Other',
     (title) => {
       expect(inferCategoryName(title)).toBe('Other');
@@ -37,7 +37,7 @@ describe('inferCategoryName', () => {
 });
 
 describe('inferSeedKey', () => {
-  it('returns the key of the seeded category', () => {
+  test('returns the key of the seeded category', () => {
     expect(inferSeedKey('Basmati rice')).toBe('dry_goods');
   });
 });

@@ -1,9 +1,11 @@
 import { searchFoods } from './search-foods';
 
-const searchNames = (query: string, limit = 8) => searchFoods(query, limit).map(({ name }) => name);
+function searchNames(query: string, limit = 8) {
+  return searchFoods(query, limit).map(({ name }) => name);
+}
 
 describe('searchFoods', () => {
-  it.each([
+  test.each([
     ['mi', 'Milk'],
     ['ba', 'Bananas'],
     [' EG', 'Eggs'],
@@ -11,29 +13,29 @@ describe('searchFoods', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
-  it('puts an exact name before a more common food', () => {
+  test('puts an exact name before a more common food', () => {
     expect(searchNames('gin', 2)).toEqual(['Gin', 'Ginger']);
   });
 
-  it('matches a later word of a name', () => {
+  test('matches a later word of a name', () => {
     expect(searchNames('milk')).toContain('Oat milk');
   });
 
-  it('matches a plural query to singular compounds', () => {
+  test('matches a plural query to singular compounds', () => {
     expect(searchNames('strawberries')).toContain('Strawberry jam');
   });
 
-  it('suggests the synonym that was typed', () => {
+  test('suggests the synonym that was typed', () => {
     expect(searchFoods('zucc', 1)).toMatchObject([
       { name: 'Zucchini', food: { name: 'Courgettes' } },
     ]);
   });
 
-  it('ignores accents', () => {
+  test('ignores accents', () => {
     expect(searchNames('creme fr')).toEqual(['Crème fraîche']);
   });
 
-  it.each([
+  test.each([
     ['brocoli', 'Broccoli'],
     ['mlik', 'Milk'],
     ['bannana', 'Bananas'],
@@ -41,21 +43,21 @@ describe('searchFoods', () => {
     expect(searchNames(query)[0]).toBe(expectedName);
   });
 
-  it('suggests each food once', () => {
+  test('suggests each food once', () => {
     const foods = searchFoods('yog', 20).map(({ food }) => food);
 
     expect(new Set(foods).size).toBe(foods.length);
   });
 
-  it('returns no more than the limit', () => {
+  test('returns no more than the limit', () => {
     expect(searchNames('c', 3)).toHaveLength(3);
   });
 
-  it('suggests the most common foods for a blank query', () => {
+  test('suggests the most common foods for a blank query', () => {
     expect(searchNames(' ', 3)).toEqual(['Milk', 'Eggs', 'Bread']);
   });
 
-  it.each(['?', '42', 'xqzzy'])('suggests nothing for "%s"', (query) => {
+  test.each(['?', '42', 'xqzzy'])('suggests nothing for "%s"', (query) => {
     expect(searchNames(query)).toEqual([]);
   });
 });

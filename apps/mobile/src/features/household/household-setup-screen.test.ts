@@ -81,7 +81,7 @@ test('a retry after a lost response opens the household that was created', async
   expect(getPathname()).toBe('/');
 });
 
-test('the typed name survives a look at Join', async () => {
+test('the typed name is kept after switching to Join', async () => {
   await renderSetup();
   await fillField('Household name', 'Flat 3');
   await pressControl('radio', 'Join');

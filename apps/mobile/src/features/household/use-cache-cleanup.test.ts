@@ -1,29 +1,18 @@
+import { recordToastMessages, restoreNetwork } from '../../../testing/app-events';
 import { buildErrorResponse } from '../../../testing/fake-transport';
-import { advanceTime, settleApp } from '../../../testing/render-app';
 import { readStoredData, renderAppWithTwoQueuedWrites } from '../../../testing/session-scenarios';
-import { useToastStore } from '../../services/toast-store';
-
-/** Long enough for every retry of the write queue and the socket. */
-const RETRY_WINDOW_MS = 30_000;
 
 async function removeMemberWithTwoQueuedWrites() {
   const app = await renderAppWithTwoQueuedWrites();
   const { server } = app;
-  const toastMessages: string[] = [];
-  const unsubscribe = useToastStore.subscribe(({ toast }) => {
-    if (toast) toastMessages.push(toast.message);
-  });
-
   server.profile.household_id = null;
   server.setRoute('(?!GET /health|GET /profile).*', () =>
     buildErrorResponse(403, 'household_required'),
   );
-  server.network = 'online';
-  server.closeSockets();
-  await settleApp();
-  await advanceTime(RETRY_WINDOW_MS);
-
-  unsubscribe();
+  const toastMessages = await recordToastMessages(async () => {
+    server.closeSockets();
+    await restoreNetwork(server);
+  });
   return { ...app, toastMessages };
 }
 

@@ -46,7 +46,7 @@ describe('swipe actions', () => {
     expect(server.store.shoppingEntries).toMatchObject([{ name: 'Milk' }]);
   });
 
-  test('Undo brings a used item back', async () => {
+  test('Undo restores a used item', async () => {
     await renderExpiringSoon();
     await performCardAction('Milk', 'Used');
     await advanceTime(4500);
@@ -56,7 +56,7 @@ describe('swipe actions', () => {
     expect(getCardNames()).toEqual(['Spinach', 'Milk']);
   });
 
-  test('Undo is gone after 5 seconds', async () => {
+  test('Undo is hidden after 5 seconds', async () => {
     await renderExpiringSoon();
     await performCardAction('Milk', 'Used');
 

@@ -24,7 +24,7 @@ test('cards are ordered by expiry date, with undated items last', async () => {
   expect(getCardNames()).toEqual(['Salmon', 'Äpfel', 'Milk', 'Honey']);
 });
 
-test('a card has one spoken label', async () => {
+test('a card has one accessibility label', async () => {
   await renderApp({ items });
 
   expect(screen.getByLabelText('Milk, 2 litres, fridge, 5 days left')).toBeOnTheScreen();

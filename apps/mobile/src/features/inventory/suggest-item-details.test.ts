@@ -27,13 +27,13 @@ test('a perishable food in the pantry is due today', () => {
   expect(details.expiry_date).toBe(TODAY);
 });
 
-test('a fresh food filed under Canned keeps as a tin does', () => {
+test('a fresh food in the Canned category gets the shelf life of a tin', () => {
   const details = suggestItemDetails({ name: 'Peaches', category_id: 'canned' }, context);
 
   expect(details).toMatchObject({ location: 'pantry', expiry_date: '2028-01-08' });
 });
 
-test("the household's earlier choice wins over the dictionary", () => {
+test("the household's earlier choice takes precedence over the dictionary", () => {
   const earlierItems = [buildItem({ name: 'Eggs', category_id: 'other', location: 'pantry' })];
 
   const details = suggestItemDetails({ name: 'eggs' }, { ...context, earlierItems });
@@ -41,7 +41,7 @@ test("the household's earlier choice wins over the dictionary", () => {
   expect(details).toMatchObject({ category_id: 'other', location: 'pantry' });
 });
 
-test('a pack that was frozen does not send the next one to the freezer', () => {
+test('an earlier frozen item does not change the suggested location', () => {
   const earlierItems = [buildItem({ name: 'Milk', location: 'freezer' })];
 
   const details = suggestItemDetails({ name: 'Milk' }, { ...context, earlierItems });

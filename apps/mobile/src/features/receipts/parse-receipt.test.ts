@@ -19,11 +19,11 @@ describe('purchase rows', () => {
     price: 1.45,
   };
 
-  it('keeps a name that is printed beside its price', () => {
+  test('keeps a name that is printed beside its price', () => {
     expect(parseRows('MILK 2L 1.45', 'TOTAL 1.45')).toEqual([expectedMilk]);
   });
 
-  it('pairs shuffled lines by their frames', () => {
+  test('pairs shuffled lines by their frames', () => {
     const lines = [
       { text: '1.45', frame: { left: 300, top: 130, width: 40, height: 20 } },
       { text: 'TOTAL', frame: { left: 10, top: 130, width: 50, height: 20 } },
@@ -34,14 +34,14 @@ describe('purchase rows', () => {
     expect(parseReceipt(lines)).toEqual([expectedMilk]);
   });
 
-  it.each([[[]], [['', ' ', '***']], [['Dear Sam', 'See you on the 12th']]])(
+  test.each([[[]], [['', ' ', '***']], [['Dear Sam', 'See you on the 12th']]])(
     'finds nothing in %j',
     (rows) => {
       expect(parseRows(...rows)).toEqual([]);
     },
   );
 
-  it.each([
+  test.each([
     ['an address with a food word', ['12 Cherry Lane', 'MILK 1.45', 'BREAD 0.90']],
     ['opening hours', ['Mon-Sat 8.00 - 22.00', 'MILK 1.45', 'BREAD 0.90']],
     ['a dotted date', ['Bristol 03.02.25', 'MILK 1.45', 'BREAD 0.90']],
@@ -65,22 +65,22 @@ describe('purchase rows', () => {
       'an advertisement',
       ['MILK 1.45', 'BREAD 0.90', 'TOTAL 2.35', 'CASH 5.00', 'Try our pizza 3.00'],
     ],
-  ])('ignores %s', (_title, rows) => {
+  ])('ignores %s', (_description, rows) => {
     expect(parseNames(...rows)).toEqual(['Milk', 'Bread']);
   });
 
-  it('recognizes an unreadable total by its amount', () => {
+  test('recognizes an unreadable total by its amount', () => {
     expect(parseRows('MILK 1.00', 'BREAD 2.00', 'EGGS 3.50', 'IQXAI 6.50')).toHaveLength(3);
   });
 
-  it('reads on past a product that looks like a total', () => {
+  test('continues after a product that looks like a total', () => {
     expect(parseNames('MILK 1.00', 'ZEN BALANCE 2.00', 'EGGS 3.50', 'TOTAL 6.50')).toEqual([
       'Milk',
       'Eggs',
     ]);
   });
 
-  it.each([
+  test.each([
     'TOTAL GREEK YOGHURT 2.10',
     'CASHEWS 2.10',
     'SHAVING GEL 2.10',
@@ -90,27 +90,27 @@ describe('purchase rows', () => {
     expect(parseRows(row)).toHaveLength(1);
   });
 
-  it('keeps a food whose price was not recognized', () => {
+  test('keeps a food whose price was not recognized', () => {
     expect(parseRows('MILK 1.45', 'BREAD', 'EGGS 2.00')[1]).toMatchObject({
       name: 'Bread',
       price: null,
     });
   });
 
-  it('keeps the names when the price column follows them without frames', () => {
+  test('keeps the names when the price column follows them without frames', () => {
     expect(parseNames('MILK', 'ZORBLAT', 'TOTAL', '1.45', '0.90', '2.35')).toEqual([
       'Milk',
       'Zorblat',
     ]);
   });
 
-  it('skips unreadable text above a weight row', () => {
+  test('skips unreadable text above a weight row', () => {
     const candidates = parseRows('MILK 1.45', 'GINGER', 'XQZW', '0.500 kg @ 2.00/kg 1.00');
 
     expect(candidates).toMatchObject([{ name: 'Milk' }, { name: 'Ginger', price: 1 }]);
   });
 
-  it('joins a name that wraps onto a second line', () => {
+  test('joins a name that wraps onto a second line', () => {
     const candidates = parseRows(
       '1 Outdoor Bred Cumberland Pork £3.00',
       'Sausages 400g',
@@ -123,7 +123,7 @@ describe('purchase rows', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     [['** VOIDED ENTRY **', 'EGGS 2.00-N']],
     [['VOID EGGS -2.00']],
     [['ITEM CANCELLED -2.00']],
@@ -133,7 +133,7 @@ describe('purchase rows', () => {
 });
 
 describe('prices', () => {
-  it.each([
+  test.each([
     '£0.99',
     '0,99',
     '.99 F',
@@ -148,27 +148,27 @@ describe('prices', () => {
     expect(parseRows(`MILK ${amountText}`)[0]?.price).toBe(0.99);
   });
 
-  it.each(['-0.50', '0.50-', '0.50-B', '-£0.50', '£-0.50', '($0.50)'])(
+  test.each(['-0.50', '0.50-', '0.50-B', '-£0.50', '£-0.50', '($0.50)'])(
     'deducts a discount of %s',
     (amountText) => {
       expect(parseRows('CHEESE 3.00', `CHEESE DEAL ${amountText}`)).toMatchObject([{ price: 2.5 }]);
     },
   );
 
-  it.each([[['CHEESE 3.00 2.50 S']], [['CHEESE 2.50', 'Regular Price 3.00']]])(
+  test.each([[['CHEESE 3.00 2.50 S']], [['CHEESE 2.50', 'Regular Price 3.00']]])(
     'does not deduct a saving again from %j',
     (rows) => {
       expect(parseRows(...rows, 'Member Savings -0.50')).toMatchObject([{ price: 2.5 }]);
     },
   );
 
-  it('does not deduct a voucher that exceeds the price', () => {
+  test('does not deduct a voucher that exceeds the price', () => {
     expect(parseRows('CHEESE 3.00', 'VOUCHER -5.00')).toMatchObject([{ price: 3 }]);
   });
 });
 
 describe('quantities', () => {
-  it.each([
+  test.each([
     [['LEMONS 2 x £0.49 0.98'], 2, 'pcs'],
     [['LEMONS', 'Qty 2 @ $0.49 each 0.98'], 2, 'pcs'],
     [['LEMONS 0.98', '2 @ 0.49'], 2, 'pcs'],
@@ -183,13 +183,13 @@ describe('quantities', () => {
     expect(parseRows(...rows)).toMatchObject([{ name: 'Lemons', quantity, unit, price: 0.98 }]);
   });
 
-  it('does not take row numbers for counts', () => {
+  test('does not read row numbers as counts', () => {
     const candidates = parseRows('1 MILK 1.45', '2 BREAD 0.90', '3 EGGS 2.00');
 
     expect(candidates.map(({ quantity }) => quantity)).toEqual([1, 1, 1]);
   });
 
-  it('gives a weight to the name below it when the amounts agree', () => {
+  test('gives a weight to the name below it when the amounts agree', () => {
     expect(parseRows('MILK 1.45', '0.500 kg @ 2.00/kg', 'LEEKS 1.00')).toMatchObject([
       { quantity: 1, unit: 'pcs' },
       { quantity: 0.5, unit: 'kg' },
@@ -198,7 +198,7 @@ describe('quantities', () => {
 });
 
 describe('names', () => {
-  it.each([
+  test.each([
     ['BNLS CHKN BRST', 'Chicken breast'],
     ['ORG BANANAS', 'Bananas'],
     ['SHRP CHDR 8OZ', 'Cheddar'],
@@ -221,7 +221,7 @@ describe('names', () => {
 });
 
 describe('categories', () => {
-  it.each([
+  test.each([
     [['ORNG JCE 1.00'], 'Drinks'],
     [['FROZEN', 'SPINACH 1.00'], 'Frozen'],
     [['BAKERY', 'ZORBLAT 1.00'], 'Bakery'],
@@ -229,11 +229,11 @@ describe('categories', () => {
     [['DAIRY', 'BACON 1.00'], 'Meat'],
     [['ZORBLAT', '0.500 kg @ 2.00/kg 1.00'], 'Produce'],
     [['ZORBLAT 1.00'], 'Other'],
-  ])('files %j under %s', (rows, categoryName) => {
+  ])('categorizes %j as %s', (rows, categoryName) => {
     expect(parseRows(...rows)).toMatchObject([{ categoryName, isFood: true }]);
   });
 
-  it.each([
+  test.each([
     [['LEMON WASHING UP LIQ 1.00']],
     [['COCONUT SHAHPOO 1.00']],
     [['HEALTH & BEAUTY', 'ZORBLAT 1.00']],

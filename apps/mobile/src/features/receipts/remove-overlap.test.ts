@@ -20,7 +20,7 @@ test.each([
   ['the last food at another price', ['SALMON 5.20', 'EGGS 2.00'], ['SALMON', 'EGGS']],
   ['a food from the top of the receipt', ['MILK 1.45', 'EGGS 2.00'], ['MILK', 'EGGS']],
   ['the same rows', FIRST_PHOTO, []],
-])('a second photo with %s keeps only its new rows', (_title, rows, expectedTexts) => {
+])('a second photo with %s keeps only its new rows', (_description, rows, expectedTexts) => {
   const candidates = removeOverlap(parsePhoto(FIRST_PHOTO), parsePhoto(rows));
 
   expect(candidates.map(({ sourceText }) => sourceText)).toEqual(expectedTexts);

@@ -46,6 +46,6 @@ test('an empty choice selects nothing', () => {
   expect(getSelectedNames(items, { foods: '' })).toEqual([]);
 });
 
-test('a choice that is used up gives way to the most urgent foods', () => {
+test('a choice that is out of stock falls back to the most urgent foods', () => {
   expect(getSelectedNames(items, { foods: 'Leeks' })).toEqual(['Salmon', 'Milk', 'Cheese']);
 });

@@ -1,5 +1,4 @@
-import { buildItem, TODAY } from '../../../testing/factories';
-import { buildRecipe } from '../../../testing/recipe-factory';
+import { buildItem, buildRecipe, TODAY } from '../../../testing/factories';
 import type { RecipeResponse } from '../../services/api/types';
 import { resolveSelection } from './food-selection';
 import { rankRecipes } from './rank-recipes';
@@ -59,6 +58,6 @@ test('an ingredient whose only item has expired is missing', () => {
   expect(getMissingNames(['100 g spinach'])).toEqual(['Spinach']);
 });
 
-test('one berry does not stand for another', () => {
+test('one berry does not substitute for another', () => {
   expect(getMissingNames(['100 g blueberries'])).toEqual(['Blueberries']);
 });

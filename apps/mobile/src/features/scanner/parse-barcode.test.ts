@@ -4,7 +4,7 @@ const GTIN = '09506000134352';
 const FNC1 = '\u001d';
 
 describe('retail barcodes', () => {
-  it.each([
+  test.each([
     ['ean13', '5012345678900', '05012345678900'],
     ['ean8', '95012346', '00000095012346'],
     ['upc_a', '036000291452', '00036000291452'],
@@ -13,18 +13,18 @@ describe('retail barcodes', () => {
     expect(parseBarcode({ type, data })).toEqual({ gtin, expiryDate: null });
   });
 
-  it.each(['036000291452', '0036000291452'])('reads ean13 %s as the UPC-A product', (data) => {
+  test.each(['036000291452', '0036000291452'])('reads ean13 %s as the UPC-A product', (data) => {
     expect(parseBarcode({ type: 'ean13', data })?.gtin).toBe('00036000291452');
   });
 
-  it.each([
+  test.each([
     ['upc_e', '00012345000065'],
     ['ean8', '00000001234565'],
   ])('reads 01234565 as a product of its own under %s', (type, gtin) => {
     expect(parseBarcode({ type, data: '01234565' })?.gtin).toBe(gtin);
   });
 
-  it.each([
+  test.each([
     ['03523322', '00035200002332'],
     ['04064337', '00040600000437'],
     ['04139344', '00041390000034'],
@@ -32,13 +32,13 @@ describe('retail barcodes', () => {
     expect(parseBarcode({ type: 'upc_e', data })?.gtin).toBe(gtin);
   });
 
-  it('keeps every digit of an in-store code', () => {
+  test('keeps every digit of an in-store code', () => {
     expect(parseBarcode({ type: 'ean13', data: '2112345004501' })?.gtin).toBe('02112345004501');
   });
 });
 
 describe('GS1 barcodes', () => {
-  it.each([
+  test.each([
     ['no prefix', `01${GTIN}1727033110AB1`],
     ['a leading FNC1', `${FNC1}01${GTIN}1727033110AB1`],
     ['a symbology identifier', `]C101${GTIN}17270331`],
@@ -61,7 +61,7 @@ describe('GS1 barcodes', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['only a production date', `01${GTIN}11270102`],
     ['31 February', `01${GTIN}17270231`],
     ['a truncated date', `01${GTIN}172703`],
@@ -72,7 +72,7 @@ describe('GS1 barcodes', () => {
 });
 
 describe('codes that identify no product', () => {
-  it.each([
+  test.each([
     ['ean13', '5012345678901'],
     ['datamatrix', '010950600013435317270331'],
     ['qr', 'https://example.com/win-a-prize'],
@@ -84,7 +84,7 @@ describe('codes that identify no product', () => {
 });
 
 describe('typed numbers', () => {
-  it.each([
+  test.each([
     ['5 012345 678900', '05012345678900'],
     ['0-36000-29145-2', '00036000291452'],
     ['03523322', '00035200002332'],
@@ -94,7 +94,7 @@ describe('typed numbers', () => {
     expect(parseTypedBarcode(text)?.gtin).toBe(gtin);
   });
 
-  it('rejects a mistyped digit', () => {
+  test('rejects a mistyped digit', () => {
     expect(parseTypedBarcode('5012345678800')).toBeNull();
   });
 });

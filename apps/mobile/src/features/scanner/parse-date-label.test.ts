@@ -7,7 +7,7 @@ function parseLabel(text: string, locale = 'en-GB') {
 }
 
 describe('formats', () => {
-  it.each([
+  test.each([
     'USE BY 15.03.27',
     '15/03/2027',
     '15-3-2027',
@@ -36,7 +36,7 @@ describe('formats', () => {
     expect(parseLabel(text)).toEqual(['2027-03-15']);
   });
 
-  it.each([
+  test.each([
     'BEST BEFORE END FEB 2028',
     'BEST BYFEB2028',
     '02/2028',
@@ -49,7 +49,7 @@ describe('formats', () => {
     expect(parseLabel(text)[0]).toBe('2028-02-29');
   });
 
-  it.each([
+  test.each([
     ['BEST BEFORE 15 MAR', '2027-03-15'],
     ['SELL BY MAR 15', '2027-03-15'],
     ['USE BY 18/01', '2027-01-18'],
@@ -59,13 +59,13 @@ describe('formats', () => {
     expect(parseLabel(text)).toEqual([expectedDate]);
   });
 
-  it('reads a date that has passed', () => {
+  test('reads a date that has passed', () => {
     expect(parseLabel('BEST BEFORE 15/03/24')).toEqual(['2024-03-15']);
   });
 });
 
 describe('languages', () => {
-  it.each([
+  test.each([
     'À consommer avant le 15 août 2027',
     'Mindestens haltbar bis 15. August 2027',
     'Consumir antes del 15 de agosto de 2027',
@@ -79,7 +79,7 @@ describe('languages', () => {
 });
 
 describe('recognition errors', () => {
-  it.each([
+  test.each([
     'EXP I5.1O.2O27',
     '2O27/l0/15',
     '1S.10.27',
@@ -103,24 +103,24 @@ describe('recognition errors', () => {
 });
 
 describe('ambiguous field order', () => {
-  it.each([
+  test.each([
     ['en-GB', ['2027-04-03', '2027-03-04']],
     ['en-US', ['2027-03-04', '2027-04-03']],
   ])('lists the usual order of %s first', (locale, expectedDates) => {
     expect(parseLabel('03/04/27', locale)).toEqual(expectedDates);
   });
 
-  it('reads the year first in Japan', () => {
+  test('reads the year first in Japan', () => {
     expect(parseLabel('28.03.27', 'ja-JP')[0]).toBe('2028-03-27');
   });
 
-  it('prefers the legend on the pack to the locale', () => {
+  test('prefers the legend on the pack to the locale', () => {
     expect(parseLabel('BEST BEFORE (DD/MM/YY) 03/04/27', 'en-US')[0]).toBe('2027-04-03');
   });
 });
 
 describe('several codes on one label', () => {
-  it.each([
+  test.each([
     'MFG 2027.01.02 EXP 2027.03.15',
     'EXP 15/03/27\nPR0D 15/12/2026',
     'PROD:\nEXP:\n15/12/2026\n15/03/2027',
@@ -139,7 +139,7 @@ describe('several codes on one label', () => {
 });
 
 describe('labels without an expiry date', () => {
-  it.each([
+  test.each([
     '',
     'BEST BEFORE: SEE LID',
     'BEST BEFORE 24/09/202',

@@ -39,7 +39,7 @@ describe('describeStock', () => {
     expect(getNote('zorbles', { name: 'Zorbles' })).toBe('Already at home: 1');
   });
 
-  test('an expired item gives way to an unexpired one', () => {
+  test('an unexpired item takes precedence over an expired one', () => {
     expect(getNote('Milk', { daysLeft: -2 }, { daysLeft: 4 })).toBe(
       'Already at home: 1, 4 days left',
     );

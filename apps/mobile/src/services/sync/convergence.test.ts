@@ -2,7 +2,7 @@ import { unsafeUniformIntDistribution, xoroshiro128plus } from 'pure-rand';
 import { buildItem } from '../../../testing/factories';
 import { FakeServer } from '../../../testing/fake-server';
 import {
-  createFakeAdapter,
+  createAxiosAdapter,
   type FakeOutcome,
   type FakeRequest,
 } from '../../../testing/fake-transport';
@@ -44,7 +44,7 @@ class Simulation {
   async runUntilSettled() {
     Object.assign(globalThis, { WebSocket: jest.fn(() => this.server.openSocket()) });
     for (const phone of this.phones) {
-      await phone.installApp(createFakeAdapter((request) => this.deliverRequest(phone, request)));
+      await phone.installApp(createAxiosAdapter((request) => this.deliverRequest(phone, request)));
       await phone.launchApp();
     }
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {

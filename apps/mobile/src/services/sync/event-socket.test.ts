@@ -47,7 +47,7 @@ test('changes made while the socket was down appear after it reconnects', async 
   expect(getCardNames()).toEqual(['Eggs']);
 });
 
-test('a slow list response does not undo the events that overtook it', async () => {
+test('a slow list response does not revert newer events', async () => {
   const { server } = await renderApp({ items: [milk] });
   const staleResponse = server.store.buildResponse([milk]);
   server.setRoute(

@@ -7,7 +7,7 @@ test.each([
   ['an opened food', { opened: true }, ['freeze']],
   ['a frozen food', { location: 'freezer' as const }, ['thaw']],
   ['a food that does not freeze', { name: 'Lettuce' }, ['open']],
-])('%s offers the fitting changes', (_description, fields, expected) => {
+])('%s offers the applicable actions', (_description, fields, expected) => {
   expect(listStorageActions(buildItem(fields), TODAY)).toEqual(expected);
 });
 

@@ -25,20 +25,20 @@ function createRotatedLines(angleDegrees: number) {
   ).reverse();
 }
 
-it.each([0, 4, -4, 12, 90, -90])(
+test.each([0, 4, -4, 12, 90, -90])(
   'restores the rows of a photo turned by %d degrees',
   (angleDegrees) => {
     expect(groupRows(createRotatedLines(angleDegrees))).toEqual(ROWS);
   },
 );
 
-it('drops a speck that was recognized as a character', () => {
-  const speck = { text: '1', frame: { left: 300, top: 0, width: 2, height: 2 } };
+test('drops image noise that was recognized as a character', () => {
+  const noiseLine = { text: '1', frame: { left: 300, top: 0, width: 2, height: 2 } };
 
-  expect(groupRows([...createRotatedLines(0), speck])).toEqual(ROWS);
+  expect(groupRows([...createRotatedLines(0), noiseLine])).toEqual(ROWS);
 });
 
-it('joins a line without words to the row before it when frames are missing', () => {
+test('joins a line without words to the row before it when frames are missing', () => {
   const lines = ['EGGS', '007874237002 F', '2.10', 'MILK', '1.45'].map((text) => ({ text }));
 
   expect(groupRows(lines)).toEqual([

@@ -5,7 +5,7 @@ import { API_URL } from '../../services/api/client';
 
 const PHOTO_LABEL = 'Photo of the receipt';
 
-function openReceipt(receipt_image_url: string | null) {
+function renderReceipt(receipt_image_url: string | null) {
   return renderApp({
     url: '/items/milk/receipt',
     items: [buildItem({ id: 'milk', receipt_image_url })],
@@ -13,7 +13,7 @@ function openReceipt(receipt_image_url: string | null) {
 }
 
 test('the photo is requested from the API with the session token', async () => {
-  const { adapters } = await openReceipt('/media/photo-1');
+  const { adapters } = await renderReceipt('/media/photo-1');
 
   const token = await adapters.tokenStorage.readToken();
   expect(screen.getByLabelText(PHOTO_LABEL)).toHaveProp('source', [
@@ -24,14 +24,14 @@ test('the photo is requested from the API with the session token', async () => {
 test.each([null, 'https://example.com/media/1', '.example.com/media/1', '@example.com/media/1'])(
   'no photo is requested for receipt_image_url=%s',
   async (url) => {
-    await openReceipt(url);
+    await renderReceipt(url);
 
     expect(screen.getByText('No receipt here')).toBeOnTheScreen();
   },
 );
 
 test('a photo that failed to load can be retried', async () => {
-  await openReceipt('/media/photo-1');
+  await renderReceipt('/media/photo-1');
   fireEvent(screen.getByLabelText(PHOTO_LABEL), 'error', { nativeEvent: { error: 'timeout' } });
 
   await pressButton('Retry');

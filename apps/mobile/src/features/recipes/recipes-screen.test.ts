@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildItem, buildShoppingEntry } from '../../../testing/factories';
+import { buildItem, buildRecipe, buildShoppingEntry } from '../../../testing/factories';
 import { FakeServer, type ServerData } from '../../../testing/fake-server';
 import { buildErrorResponse, type FakeOutcome } from '../../../testing/fake-transport';
-import { buildRecipe } from '../../../testing/recipe-factory';
 import { advanceTime, pressButton, pressControl, renderApp } from '../../../testing/render-app';
 
 const REQUEST_TIMEOUT_MS = 8000;
@@ -41,13 +40,6 @@ function renderRecipes(server = createServer(), url = '/recipes') {
 
 function getLastQuery(server: FakeServer) {
   return server.getRequests('GET /recipes').at(-1)?.params;
-}
-
-function getUsedNames(server: FakeServer) {
-  return server.store.items
-    .filter(({ status }) => status === 'used')
-    .map(({ name }) => name)
-    .sort();
 }
 
 describe('choosing foods', () => {
@@ -91,7 +83,7 @@ describe('choosing foods', () => {
 });
 
 describe('a recipe card', () => {
-  test("speaks which of the household's items it uses", async () => {
+  test("announces which of the household's items it uses", async () => {
     await renderRecipes();
 
     expect(screen.getByRole('link', { name: /^Pancakes/ })).toHaveAccessibleName(
@@ -142,7 +134,7 @@ describe('I cooked this', () => {
 
     await pressButton('Mark 2 as used');
 
-    expect(getUsedNames(server)).toEqual(['Eggs', 'Strawberries']);
+    expect(server.store.listUsedItemNames()).toEqual(['Eggs', 'Strawberries']);
   });
 
   test('can be undone', async () => {
@@ -152,7 +144,7 @@ describe('I cooked this', () => {
 
     await pressButton('Undo');
 
-    expect(getUsedNames(server)).toEqual([]);
+    expect(server.store.listUsedItemNames()).toEqual([]);
   });
 });
 

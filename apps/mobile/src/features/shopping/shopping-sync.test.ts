@@ -1,19 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { recordToastMessages, restoreNetwork } from '../../../testing/app-events';
 import { buildShoppingEntry } from '../../../testing/factories';
 import type { FakeServer } from '../../../testing/fake-server';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  pressControl,
-  renderApp,
-  settleApp,
-} from '../../../testing/render-app';
+import { fillField, pressButton, pressControl, renderApp } from '../../../testing/render-app';
 import { useWriteQueueStore } from '../../services/sync/write-queue';
-import { useToastStore } from '../../services/toast-store';
-
-/** Longer than the connection probe's interval plus the queue's longest retry delay. */
-const RECONNECTION_MS = 35_000;
 
 const bread = buildShoppingEntry({ name: 'Bread' });
 const eggs = buildShoppingEntry({ name: 'Eggs' });
@@ -23,12 +13,6 @@ async function renderOfflineList() {
   const app = await renderApp({ url: '/shopping', shoppingEntries: [bread, eggs, rice] });
   app.server.network = 'offline';
   return app;
-}
-
-async function restoreNetwork(server: FakeServer) {
-  server.network = 'online';
-  await advanceTime(RECONNECTION_MS);
-  await settleApp();
 }
 
 function countTickedEntries() {
@@ -60,13 +44,21 @@ describe('three entries ticked offline', () => {
     expect(countTickedEntries()).toBe(3);
   });
 
-  test('stay ticked once the replay has reached the server', async () => {
+  test('reach the server after an older list', async () => {
     const { server } = await tickEntriesOffline();
     await deliverOlderList(server);
 
     await restoreNetwork(server);
 
     expect(server.store.shoppingEntries.filter((entry) => entry.bought)).toHaveLength(3);
+  });
+
+  test('stay ticked once the replay has reached the server', async () => {
+    const { server } = await tickEntriesOffline();
+    await deliverOlderList(server);
+
+    await restoreNetwork(server);
+
     expect(countTickedEntries()).toBe(3);
   });
 
@@ -89,25 +81,26 @@ describe('an offline edit of an entry that another member has cleared', () => {
     return server;
   }
 
-  test('leaves the entry deleted', async () => {
+  test('is removed from the list', async () => {
     const server = await editClearedEntry();
 
     await restoreNetwork(server);
 
     expect(screen.queryByRole('checkbox', { name: /^Rice/ })).not.toBeOnTheScreen();
+  });
+
+  test('does not recreate the entry on the server', async () => {
+    const server = await editClearedEntry();
+
+    await restoreNetwork(server);
+
     expect(server.store.shoppingEntries).toEqual([bread, eggs]);
   });
 
   test('is reported in one toast', async () => {
     const server = await editClearedEntry();
-    const messages: string[] = [];
-    const unsubscribe = useToastStore.subscribe(({ toast }) => {
-      if (toast) messages.push(toast.message);
-    });
 
-    await restoreNetwork(server);
-
-    unsubscribe();
+    const messages = await recordToastMessages(() => restoreNetwork(server));
     expect(messages).toEqual(["Couldn't save Rice. Someone has already taken it off the list."]);
   });
 
@@ -120,7 +113,7 @@ describe('an offline edit of an entry that another member has cleared', () => {
   });
 });
 
-test('an offline "Clear bought" spares an entry that another member has ticked since', async () => {
+test('an offline "Clear bought" keeps an entry that another member has ticked since', async () => {
   const { server } = await renderOfflineList();
   await pressControl('checkbox', 'Bread');
   await pressButton('Clear bought');

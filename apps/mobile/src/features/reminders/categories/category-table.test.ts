@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { navigateTo } from '../../../../testing/app-events';
 import { buildHousehold, buildItem, HOUSEHOLD_ID } from '../../../../testing/factories';
 import { FakeServer } from '../../../../testing/fake-server';
 import { buildErrorResponse } from '../../../../testing/fake-transport';
@@ -31,14 +31,13 @@ function createServer() {
   return server;
 }
 
-async function openReminders() {
+async function renderReminders() {
   const app = await renderApp({ url: '/expiring', server: createServer() });
-  act(() => router.navigate('/reminders'));
-  await settleApp();
+  await navigateTo('/reminders');
   return app;
 }
 
-async function pressRepeatedly(name: string, pressCount: number) {
+async function pressButtonRepeatedly(name: string, pressCount: number) {
   for (let index = 0; index < pressCount; index += 1) await pressButton(name);
 }
 
@@ -51,13 +50,13 @@ afterEach(() => advanceTime(2 * RESPONSE_DELAY_MS));
 
 describe('reminder days', () => {
   test('the owner has a stepper for each of the 10 categories', async () => {
-    await openReminders();
+    await renderReminders();
 
     expect(screen.getAllByLabelText(/^More days for/)).toHaveLength(10);
   });
 
   test('a change reaches Expiring Soon before the server answers', async () => {
-    await openReminders();
+    await renderReminders();
 
     await pressButton('Fewer days for Dairy');
     await pressButton('Back');
@@ -66,18 +65,18 @@ describe('reminder days', () => {
   });
 
   test('taps during a save are combined into one request', async () => {
-    const { server } = await openReminders();
+    const { server } = await renderReminders();
 
-    await pressRepeatedly('More days for Dairy', 4);
+    await pressButtonRepeatedly('More days for Dairy', 4);
     await advanceTime(2 * RESPONSE_DELAY_MS);
 
     expect(getPatchBodies(server)).toEqual([{ reminder_days: 4 }, { reminder_days: 7 }]);
   });
 
   test('the response to an earlier tap does not undo a later one', async () => {
-    await openReminders();
+    await renderReminders();
 
-    await pressRepeatedly('More days for Dairy', 3);
+    await pressButtonRepeatedly('More days for Dairy', 3);
     await advanceTime(RESPONSE_DELAY_MS);
 
     expect(screen.getByLabelText(/^Edit Dairy\. 6 days before/)).toBeOnTheScreen();
@@ -96,7 +95,7 @@ describe('reminder days', () => {
   });
 
   test('a change made offline is reported as not saved', async () => {
-    const { server } = await openReminders();
+    const { server } = await renderReminders();
     server.network = 'offline';
 
     await pressButton('More days for Dairy');
@@ -105,7 +104,7 @@ describe('reminder days', () => {
   });
 
   test('a refused change restores the stored value', async () => {
-    const { server } = await openReminders();
+    const { server } = await renderReminders();
     server.setRoute('PATCH /categories/:id', () => buildErrorResponse(403, 'owner_required'));
 
     await pressButton('More days for Dairy');
@@ -138,7 +137,7 @@ describe('a member who is not the owner', () => {
 
 describe('category form', () => {
   test('a new category appears in the table', async () => {
-    await openReminders();
+    await renderReminders();
     await pressButton('Add a category');
     await fillField('Name', ' Snacks ');
 
@@ -160,7 +159,7 @@ describe('category form', () => {
   });
 
   test('an edit sends only the changed fields', async () => {
-    const { server } = await openReminders();
+    const { server } = await renderReminders();
     await pressButton(/^Edit Dairy/);
     await fillField('Name', 'Cheese');
     await fillField('Days it usually keeps', '10');
@@ -198,7 +197,7 @@ describe('category form', () => {
   });
 
   test('closing with unsaved input asks first', async () => {
-    await openReminders();
+    await renderReminders();
     await pressButton('Add a category');
     await fillField('Name', 'Snacks');
 
@@ -208,7 +207,7 @@ describe('category form', () => {
   });
 
   test('a deleted category leaves the table', async () => {
-    await openReminders();
+    await renderReminders();
     await pressButton(/^Edit Dairy/);
     await pressButton('Delete');
 
@@ -218,10 +217,10 @@ describe('category form', () => {
   });
 
   test('Other cannot be deleted', async () => {
-    await openReminders();
+    await renderReminders();
 
     await pressButton(/^Edit Other/);
 
-    expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Delete' })).not.toBeOnTheScreen();
   });
 });

@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { screen } from '@testing-library/react-native';
+import { navigateTo } from '../../../../testing/app-events';
 import { buildItem, USER_ID } from '../../../../testing/factories';
 import { FakeServer } from '../../../../testing/fake-server';
 import { buildErrorResponse, type FakeResponse } from '../../../../testing/fake-transport';
 import { getCardNames, performCardAction } from '../../../../testing/item-cards';
-import { pressButton, renderApp, settleApp } from '../../../../testing/render-app';
+import { pressButton, renderApp } from '../../../../testing/render-app';
 import type { Item } from '../../../services/api/types';
 
 const url = '/history';
@@ -100,13 +100,12 @@ describe('offline', () => {
     server.network = 'offline';
     await performCardAction('Eggs', 'Used');
 
-    act(() => router.navigate(url));
-    await settleApp();
+    await navigateTo(url);
 
     expect(screen.getByRole('button', { name: 'Restore Eggs' })).toBeOnTheScreen();
   });
 
-  test('the history is there after a restart', async () => {
+  test('the history is shown after a restart', async () => {
     const { server, restartApp } = await renderApp({ url, items: [milk] });
     server.network = 'offline';
 

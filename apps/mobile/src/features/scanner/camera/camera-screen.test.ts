@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { returnToForeground } from '../../../../testing/app-events';
 import { createFakeAdapters } from '../../../../testing/fake-adapters';
-import { pressButton, pressControl, renderApp, settleApp } from '../../../../testing/render-app';
+import { pressButton, pressControl, renderApp } from '../../../../testing/render-app';
 
 const url = '/add/scan';
 
@@ -9,14 +9,6 @@ function renderWithDeniedCamera() {
   const adapters = createFakeAdapters();
   adapters.camera.requestPermission.mockResolvedValue('denied');
   return renderApp({ url, adapters });
-}
-
-async function returnToForeground() {
-  act(() => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-      listener('active');
-  });
-  await settleApp();
 }
 
 test('the torch button switches the torch on', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl, renderApp } from '../../../testing/render-app';
 
-async function openDateScanner() {
+async function renderDateScanner() {
   const { adapters } = await renderApp({ url: '/add/manual' });
   await fillField('Name', 'Kefir');
   await pressButton('Scan date');
@@ -9,7 +9,7 @@ async function openDateScanner() {
 }
 
 async function readLabel(...texts: string[]) {
-  const recognizeText = await openDateScanner();
+  const recognizeText = await renderDateScanner();
   recognizeText.mockResolvedValue({ status: 'recognized', lines: texts.map((text) => ({ text })) });
   await pressButton('Read date');
 }
@@ -43,8 +43,8 @@ test('a picture without a date says so', async () => {
   expect(screen.getByText('No date found')).toBeOnTheScreen();
 });
 
-test('a failed recognition invites another try', async () => {
-  const recognizeText = await openDateScanner();
+test('a failed recognition offers a retry', async () => {
+  const recognizeText = await renderDateScanner();
   recognizeText.mockRejectedValue(new Error('Text recognition failed'));
 
   await pressButton('Read date');
@@ -53,7 +53,7 @@ test('a failed recognition invites another try', async () => {
 });
 
 test('a build without text recognition says so', async () => {
-  const recognizeText = await openDateScanner();
+  const recognizeText = await renderDateScanner();
   recognizeText.mockResolvedValue({ status: 'notAvailable' });
 
   await pressButton('Read date');
@@ -61,11 +61,18 @@ test('a build without text recognition says so', async () => {
   expect(screen.getByText("This version can't read dates")).toBeOnTheScreen();
 });
 
-test('Skip returns to the form with its input', async () => {
-  await openDateScanner();
+test('Skip closes the camera', async () => {
+  await renderDateScanner();
 
   await pressButton('Skip');
 
-  expect(screen.queryByTestId('camera-view')).toBeNull();
+  expect(screen.queryByTestId('camera-view')).not.toBeOnTheScreen();
+});
+
+test('Skip keeps the input of the form', async () => {
+  await renderDateScanner();
+
+  await pressButton('Skip');
+
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kefir');
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { returnToForeground } from '../../../testing/app-events';
 import { buildItem } from '../../../testing/factories';
-import { confirmPickerValue } from '../../../testing/fake-adapters';
-import { createAdaptersWithPermission, returnToForeground } from '../../../testing/notifications';
+import { confirmPickerValue, createAdaptersWithPermission } from '../../../testing/fake-adapters';
 import {
   advanceTime,
   pressButton,
@@ -68,13 +68,13 @@ describe('personal settings', () => {
 });
 
 describe('digest preview', () => {
-  test('it counts the red or orange items', async () => {
+  test('counts the red or orange items', async () => {
     await renderApp({ url, items: [-1, 0, 3, 4].map((daysLeft) => buildItem({ daysLeft })) });
 
     expect(screen.getByText('2 expiring soon, 1 expired')).toBeOnTheScreen();
   });
 
-  test('it says when there is nothing to send', async () => {
+  test('says when there is nothing to send', async () => {
     await renderApp({ url, items: [buildItem({ daysLeft: 4 })] });
 
     expect(screen.getByText("Nothing for today's digest")).toBeOnTheScreen();
@@ -104,7 +104,7 @@ describe('notification permission', () => {
     expect(adapters.systemSettings.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  test('it is read again on returning to the foreground', async () => {
+  test('is read again on returning to the foreground', async () => {
     const { adapters } = await renderApp({ url, adapters: createAdaptersWithPermission('denied') });
     adapters.notifications.getPermission.mockResolvedValue('granted');
 
@@ -118,6 +118,6 @@ describe('notification permission', () => {
 
     await pressButton('Allow notifications');
 
-    expect(screen.queryByText('One step to go')).toBeNull();
+    expect(screen.queryByText('One step to go')).not.toBeOnTheScreen();
   });
 });

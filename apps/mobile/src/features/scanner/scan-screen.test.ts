@@ -100,7 +100,7 @@ describe('a known product', () => {
 
     await scanProduct();
 
-    expect(screen.queryByText(/Open Food Facts/)).toBeNull();
+    expect(screen.queryByText(/Open Food Facts/)).not.toBeOnTheScreen();
   });
 });
 
@@ -127,13 +127,21 @@ describe('a lookup without a product', () => {
     expect(screen.getByText(`${reason} Type the name instead.`)).toBeOnTheScreen();
   });
 
-  test('falls back to the form after 8 seconds', async () => {
+  test('reports a timeout after 8 seconds', async () => {
     await renderScanScreen('timeout');
     await scanProduct();
 
     await advanceTime(8000);
 
     expect(screen.getByText(/took too long/)).toBeOnTheScreen();
+  });
+
+  test('falls back to an empty form after a timeout', async () => {
+    await renderScanScreen('timeout');
+    await scanProduct();
+
+    await advanceTime(8000);
+
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('');
   });
 

@@ -11,19 +11,21 @@ import {
 } from '../../../testing/render-app';
 
 const RECEIPT_ROWS = ['BNLS CHKN BRST 5.49', 'MILK 2L 1.45', 'SHAMPOO 2.00'];
-const UPLOADED = { data: { url: '/media/photo-1' } };
-const SLOW_UPLOAD_MS = 20_000;
+const UPLOAD_RESPONSE = { data: { url: '/media/photo-1' } };
+const UPLOAD_DELAY_MS = 20_000;
 
-function uploadSlowly() {
-  return new Promise<FakeOutcome>((resolve) => setTimeout(() => resolve(UPLOADED), SLOW_UPLOAD_MS));
+function delayUploadResponse() {
+  return new Promise<FakeOutcome>((resolve) =>
+    setTimeout(() => resolve(UPLOAD_RESPONSE), UPLOAD_DELAY_MS),
+  );
 }
 
 function buildRecognition(rows: string[]) {
   return { status: 'recognized' as const, lines: rows.map((text) => ({ text })) };
 }
 
-async function openCapture(
-  handleUpload: () => FakeOutcome | Promise<FakeOutcome> = () => UPLOADED,
+async function renderCapture(
+  handleUpload: () => FakeOutcome | Promise<FakeOutcome> = () => UPLOAD_RESPONSE,
 ) {
   const adapters = createFakeAdapters();
   adapters.textRecognizer.recognizeText.mockResolvedValue(buildRecognition(RECEIPT_ROWS));
@@ -38,15 +40,15 @@ async function openCapture(
   return { ...app, addSelectedItems };
 }
 
-async function openReview(handleUpload?: Parameters<typeof openCapture>[0]) {
-  const app = await openCapture(handleUpload);
+async function renderReview(handleUpload?: Parameters<typeof renderCapture>[0]) {
+  const app = await renderCapture(handleUpload);
   await pressButton('Take a photo');
   return app;
 }
 
 describe('capture', () => {
   test('a photo from the library is read', async () => {
-    await openCapture();
+    await renderCapture();
 
     await pressButton('Choose from library');
 
@@ -54,7 +56,7 @@ describe('capture', () => {
   });
 
   test('cancelling the camera returns to the start', async () => {
-    const { adapters } = await openCapture();
+    const { adapters } = await renderCapture();
     adapters.photos.takePhoto.mockResolvedValue({ status: 'cancelled' });
 
     await pressButton('Take a photo');
@@ -63,7 +65,7 @@ describe('capture', () => {
   });
 
   test('a denied camera permission offers Settings', async () => {
-    const { adapters } = await openCapture();
+    const { adapters } = await renderCapture();
     adapters.photos.takePhoto.mockResolvedValue({ status: 'permissionDenied' });
     await pressButton('Take a photo');
 
@@ -73,7 +75,7 @@ describe('capture', () => {
   });
 
   test('missing text recognition offers manual entry', async () => {
-    const { adapters, getPathname } = await openCapture();
+    const { adapters, getPathname } = await renderCapture();
     adapters.textRecognizer.recognizeText.mockResolvedValue({ status: 'notAvailable' });
     await pressButton('Take a photo');
 
@@ -83,7 +85,7 @@ describe('capture', () => {
   });
 
   test('a photo without purchases asks for better light', async () => {
-    const { adapters } = await openCapture();
+    const { adapters } = await renderCapture();
     adapters.textRecognizer.recognizeText.mockResolvedValue(buildRecognition(['TOTAL 1.45']));
 
     await pressButton('Take a photo');
@@ -92,7 +94,7 @@ describe('capture', () => {
   });
 
   test('a failed recognition can be retried', async () => {
-    const { adapters } = await openCapture();
+    const { adapters } = await renderCapture();
     adapters.textRecognizer.recognizeText.mockRejectedValueOnce(new Error('decoding failed'));
     await pressButton('Take a photo');
 
@@ -102,7 +104,7 @@ describe('capture', () => {
   });
 
   test('a second photo adds only the rows after the overlap', async () => {
-    const { adapters, addSelectedItems } = await openReview();
+    const { adapters, addSelectedItems } = await renderReview();
     adapters.textRecognizer.recognizeText.mockResolvedValue(
       buildRecognition([...RECEIPT_ROWS.slice(1), 'EGGS 2.10']),
     );
@@ -119,7 +121,7 @@ describe('capture', () => {
 
 describe('review', () => {
   test('an unticked row is left out', async () => {
-    const { addSelectedItems } = await openReview();
+    const { addSelectedItems } = await renderReview();
 
     await pressControl('checkbox', 'Chicken breast');
 
@@ -127,7 +129,7 @@ describe('review', () => {
   });
 
   test('a line that is not food can be ticked', async () => {
-    const { addSelectedItems } = await openReview();
+    const { addSelectedItems } = await renderReview();
     await pressButton("1 line that doesn't look like food");
 
     await pressControl('checkbox', 'Shampoo');
@@ -136,7 +138,7 @@ describe('review', () => {
   });
 
   test('nothing can be added after Select none', async () => {
-    await openReview();
+    await renderReview();
 
     await pressButton('Select none');
 
@@ -144,7 +146,7 @@ describe('review', () => {
   });
 
   test('a renamed row gets the suggestions of its new name', async () => {
-    const { addSelectedItems } = await openReview();
+    const { addSelectedItems } = await renderReview();
     await pressButton(/^Edit Chicken breast/);
     await fillField('Name', 'Salmon');
 
@@ -158,7 +160,7 @@ describe('review', () => {
   });
 
   test('a missed item joins the list', async () => {
-    const { addSelectedItems } = await openReview();
+    const { addSelectedItems } = await renderReview();
     await pressButton('Add a missed item');
     await fillField('Name', 'Eggs');
 
@@ -168,7 +170,7 @@ describe('review', () => {
   });
 
   test('a bulk move to the freezer changes only the suggested dates', async () => {
-    const { addSelectedItems } = await openReview();
+    const { addSelectedItems } = await renderReview();
     await pressButton(/^Chicken breast expires/);
     await confirmPickerValue(new Date(2027, 0, 20));
     await pressButton('Edit selected');
@@ -183,7 +185,7 @@ describe('review', () => {
   });
 
   test('leaving asks before the list is discarded', async () => {
-    await openReview();
+    await renderReview();
 
     await pressButton('Back');
 
@@ -193,14 +195,14 @@ describe('review', () => {
 
 describe('saving', () => {
   test('a double tap sends one batch', async () => {
-    const { server } = await openReview();
+    const { server } = await renderReview();
     const button = screen.getByRole('button', { name: 'Add selected (2)' });
 
     fireEvent.press(button);
     fireEvent.press(button);
     await settleApp();
 
-    const expectedItem = { added_via: 'receipt', receipt_image_url: UPLOADED.data.url };
+    const expectedItem = { added_via: 'receipt', receipt_image_url: UPLOAD_RESPONSE.data.url };
     expect(server.getRequests('POST /items')).toMatchObject([
       { body: { items: [expectedItem, expectedItem] } },
     ]);
@@ -208,9 +210,9 @@ describe('saving', () => {
 
   test.each([
     ['refused', () => buildErrorResponse(413, 'payload_too_large')],
-    ['unfinished', uploadSlowly],
-  ])('items save without a photo whose upload is %s', async (_title, handleUpload) => {
-    const { addSelectedItems } = await openReview(handleUpload);
+    ['unfinished', delayUploadResponse],
+  ])('items save without a photo whose upload is %s', async (_description, handleUpload) => {
+    const { addSelectedItems } = await renderReview(handleUpload);
 
     const items = await addSelectedItems();
 
@@ -218,14 +220,14 @@ describe('saving', () => {
   });
 
   test('a photo that finishes uploading after the save is attached', async () => {
-    const { server, addSelectedItems } = await openReview(uploadSlowly);
+    const { server, addSelectedItems } = await renderReview(delayUploadResponse);
     await addSelectedItems();
 
-    await advanceTime(SLOW_UPLOAD_MS);
+    await advanceTime(UPLOAD_DELAY_MS);
 
     expect(server.store.items.map((item) => item.receipt_image_url)).toEqual([
-      UPLOADED.data.url,
-      UPLOADED.data.url,
+      UPLOAD_RESPONSE.data.url,
+      UPLOAD_RESPONSE.data.url,
     ]);
   });
 });

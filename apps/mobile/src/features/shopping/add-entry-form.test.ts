@@ -32,13 +32,20 @@ test('adding an entry empties the field', async () => {
 test.each([
   ['2 kg', 'Give it a name'],
   ['a'.repeat(61), 'Use 60 characters or fewer'],
-])('the text %j stays in the field with the error "%s"', async (text, message) => {
+])('the text %j shows the error "%s"', async (text, message) => {
   await renderApp({ url });
 
   await submitText(text);
 
   expect(screen.getByRole('alert')).toHaveTextContent(message);
-  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(text);
+});
+
+test('invalid text stays in the field', async () => {
+  await renderApp({ url });
+
+  await submitText('2 kg');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('2 kg');
 });
 
 test('a completion chip keeps the typed quantity', async () => {

@@ -8,7 +8,7 @@ const milk = buildShoppingEntry({ name: 'Milk', quantity: '1.5 L', bought: true 
 const rice = buildShoppingEntry({ name: 'Rice', quantity: '2 kg', bought: true });
 const shampoo = buildShoppingEntry({ name: 'Shampoo', bought: true });
 
-async function startMove(shoppingEntries = [bread, milk, rice, shampoo]) {
+async function renderMoveBought(shoppingEntries = [bread, milk, rice, shampoo]) {
   const app = await renderApp({ url: '/shopping', shoppingEntries });
   await pressButton('Move bought to inventory');
   return app;
@@ -19,7 +19,7 @@ function getNames(rows: { name: string }[]) {
 }
 
 test("Save creates an item with the entry's quantity", async () => {
-  const { server } = await startMove();
+  const { server } = await renderMoveBought();
 
   await pressButton('Save');
 
@@ -29,24 +29,31 @@ test("Save creates an item with the entry's quantity", async () => {
 });
 
 test('Save deletes only its own entry', async () => {
-  const { server } = await startMove();
+  const { server } = await renderMoveBought();
 
   await pressButton('Save');
 
   expect(server.store.shoppingEntries).toEqual([bread, rice, shampoo]);
 });
 
-test.each(['Save', 'Skip'])('%s opens the next ticked entry', async (buttonName) => {
-  await startMove();
+test.each(['Save', 'Skip'])('%s advances the position in the title', async (buttonName) => {
+  await renderMoveBought();
 
   await pressButton(buttonName);
 
   expect(screen.getByRole('heading', { name: /2 of 3/ })).toBeOnTheScreen();
+});
+
+test.each(['Save', 'Skip'])('%s opens the next ticked entry', async (buttonName) => {
+  await renderMoveBought();
+
+  await pressButton(buttonName);
+
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Rice');
 });
 
 test.each(['Save', 'Skip'])('%s on the last entry returns to the list', async (buttonName) => {
-  const { getPathname } = await startMove([milk]);
+  const { getPathname } = await renderMoveBought([milk]);
 
   await pressButton(buttonName);
 
@@ -54,7 +61,7 @@ test.each(['Save', 'Skip'])('%s on the last entry returns to the list', async (b
 });
 
 test.each(['Skip', 'Close'])('%s keeps the entry on the list', async (buttonName) => {
-  const { server } = await startMove([milk]);
+  const { server } = await renderMoveBought([milk]);
 
   await pressButton(buttonName);
 
@@ -62,7 +69,7 @@ test.each(['Skip', 'Close'])('%s keeps the entry on the list', async (buttonName
 });
 
 test('an entry stays on the list when the server refuses its item', async () => {
-  const { server } = await startMove([milk]);
+  const { server } = await renderMoveBought([milk]);
   server.setRoute('POST /items/batch', () => buildErrorResponse(409, 'item_limit_reached'));
 
   await pressButton('Save');
@@ -71,7 +78,7 @@ test('an entry stays on the list when the server refuses its item', async () => 
 });
 
 test('an entry that another member has moved is not offered', async () => {
-  const { server } = await startMove();
+  const { server } = await renderMoveBought();
   server.store.deleteShoppingEntry(rice.id);
 
   await pressButton('Skip');
@@ -80,7 +87,7 @@ test('an entry that another member has moved is not offered', async () => {
 });
 
 test('the screen says so when another member has moved the last entry', async () => {
-  const { server } = await startMove([milk]);
+  const { server } = await renderMoveBought([milk]);
 
   server.store.deleteShoppingEntry(milk.id);
   await settleApp();
@@ -93,7 +100,7 @@ describe('Skip after typing', () => {
     ['Keep editing', 'Oat milk'],
     ['Discard', 'Rice'],
   ])('answered with "%s" shows the form of %s', async (answer, expectedName) => {
-    await startMove();
+    await renderMoveBought();
     await fillField('Name', 'Oat milk');
     await pressButton('Skip');
 
@@ -103,7 +110,7 @@ describe('Skip after typing', () => {
   });
 
   test('asks only once on the last entry', async () => {
-    const { getPathname } = await startMove([milk]);
+    const { getPathname } = await renderMoveBought([milk]);
     await fillField('Name', 'Oat milk');
     await pressButton('Skip');
 
@@ -114,15 +121,15 @@ describe('Skip after typing', () => {
 });
 
 describe('Add the rest at once', () => {
-  async function addRestAtOnce() {
+  async function addRemainingEntries() {
     await pressButton('Add the rest at once');
     await pressButton(/^Add selected/);
   }
 
   test('creates the foods in one batch', async () => {
-    const { server } = await startMove();
+    const { server } = await renderMoveBought();
 
-    await addRestAtOnce();
+    await addRemainingEntries();
 
     expect(server.getRequests('POST /items/batch')).toMatchObject([
       { body: { items: [{ name: 'Milk' }, { name: 'Rice', quantity: 2, unit: 'kg' }] } },
@@ -130,25 +137,25 @@ describe('Add the rest at once', () => {
   });
 
   test('keeps the entries that it did not add', async () => {
-    const { server } = await startMove();
+    const { server } = await renderMoveBought();
     await pressButton('Skip');
 
-    await addRestAtOnce();
+    await addRemainingEntries();
 
     expect(getNames(server.store.shoppingEntries)).toEqual(['Bread', 'Milk', 'Shampoo']);
   });
 
   test('keeps what was typed into the open form', async () => {
-    const { server } = await startMove();
+    const { server } = await renderMoveBought();
     await fillField('Name', 'Oat milk');
 
-    await addRestAtOnce();
+    await addRemainingEntries();
 
     expect(getNames(server.store.items)).toEqual(['Oat milk', 'Rice']);
   });
 
   test('leaves out an entry that another member moves during the review', async () => {
-    const { server } = await startMove();
+    const { server } = await renderMoveBought();
     await pressButton('Add the rest at once');
     server.store.deleteShoppingEntry(milk.id);
     await settleApp();
@@ -159,9 +166,9 @@ describe('Add the rest at once', () => {
   });
 
   test('returns to the list', async () => {
-    const { getPathname } = await startMove();
+    const { getPathname } = await renderMoveBought();
 
-    await addRestAtOnce();
+    await addRemainingEntries();
 
     expect(getPathname()).toBe('/shopping');
   });

@@ -47,7 +47,7 @@ test("only a priced total shows money, in the household's currency", async () =>
   expect(screen.getByText(/€/)).toHaveTextContent('€12.50');
 });
 
-test('the chart has a spoken summary', async () => {
+test('the chart has an accessible summary', async () => {
   await renderInsights();
 
   expect(screen.getByLabelText(/^Bar chart/)).toHaveAccessibleName(

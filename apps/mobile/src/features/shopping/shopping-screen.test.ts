@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildItem, buildShoppingEntry } from '../../../testing/factories';
 import { FakeServer } from '../../../testing/fake-server';
 import { buildErrorResponse } from '../../../testing/fake-transport';
-import { fillField, pressButton, pressControl, renderApp } from '../../../testing/render-app';
+import { pressButton, pressControl, renderApp } from '../../../testing/render-app';
 
 const url = '/shopping';
 const eggs = buildShoppingEntry({ name: 'Eggs', quantity: '12' });
@@ -107,94 +107,5 @@ describe('Clear bought', () => {
         bought: true,
       },
     ]);
-  });
-});
-
-describe('the edit sheet', () => {
-  async function openEditSheet() {
-    const { server } = await renderApp({ url, shoppingEntries });
-    await pressButton('Edit Eggs');
-    return server;
-  }
-
-  test.each([
-    [' a few ', 'Eggs, a few'],
-    ['', 'Eggs'],
-  ])('saves the quantity %j', async (quantity, expectedLabel) => {
-    await openEditSheet();
-    await fillField('Quantity', quantity);
-
-    await pressButton('Save');
-
-    expect(screen.getByRole('checkbox', { name: expectedLabel })).toBeOnTheScreen();
-  });
-
-  test("keeps another member's change to a field that was not edited", async () => {
-    const server = await openEditSheet();
-    server.store.updateShoppingEntry(eggs.id, { quantity: '6' });
-    await fillField('Name', 'Duck eggs');
-
-    await pressButton('Save');
-
-    expect(screen.getByRole('checkbox', { name: 'Duck eggs, 6' })).toBeOnTheScreen();
-  });
-
-  test.each([
-    ['Name', ' ', 'Give it a name'],
-    ['Name', 'lemon', 'Already on the shopping list: Lemons'],
-    ['Quantity', '1'.repeat(21), 'Use 20 characters or fewer'],
-  ])('refuses %s=%j', async (label, text, message) => {
-    await openEditSheet();
-    await fillField(label, text);
-
-    await pressButton('Save');
-
-    expect(screen.getByRole('alert')).toHaveTextContent(message);
-  });
-
-  test('closes without a question when nothing was typed', async () => {
-    await openEditSheet();
-
-    await pressButton('Close');
-
-    expect(screen.queryByText(/^(Edit entry|Discard your changes)/)).not.toBeOnTheScreen();
-  });
-
-  test('keeps the typed text when closing is answered with "Keep editing"', async () => {
-    await openEditSheet();
-    await fillField('Name', 'Duck eggs');
-    await pressButton('Close');
-
-    await pressButton('Keep editing');
-
-    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Duck eggs');
-  });
-
-  test('leaves the entry unchanged when closing is answered with "Discard"', async () => {
-    await openEditSheet();
-    await fillField('Name', 'Duck eggs');
-    await pressButton('Close');
-
-    await pressButton('Discard');
-
-    expect(screen.getByRole('checkbox', { name: 'Eggs, 12' })).toBeOnTheScreen();
-  });
-
-  test('deletes its entry', async () => {
-    const server = await openEditSheet();
-
-    await pressButton('Delete');
-
-    expect(server.store.shoppingEntries).toEqual([lemons, onions]);
-  });
-
-  test('a deletion is not undone for a name that has been listed again', async () => {
-    const server = await openEditSheet();
-    server.store.saveShoppingEntry(buildShoppingEntry({ name: 'Eggs' }));
-    await pressButton('Delete');
-
-    await pressButton('Undo');
-
-    expect(screen.getAllByRole('checkbox', { name: /^Eggs/ })).toHaveLength(1);
   });
 });
