@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import type { Household } from '../apps/mobile/src/services/api/types';
 import { ApiUser, PASSWORD } from './support/api-user';
 import { openEmailLink } from './support/email-links';
-import { expect, getButton, openApp, test } from './support/fixtures';
-import { getField, signIn } from './support/sign-in';
+import { expect, openApp, test } from './support/fixtures';
+import { getButton, getField, getTab } from './support/locators';
+import { signIn } from './support/sign-in';
 
 async function fillSignUpForm(page: Page): Promise<string> {
   const email = `${randomUUID()}@example.com`;
@@ -29,7 +30,7 @@ test.describe('a new household', () => {
   });
 
   test('lists ten categories on Reminders', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Household' }).click();
+    await getTab(page, 'Household').click();
 
     await getButton(page, /^Reminders/).click();
 

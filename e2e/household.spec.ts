@@ -1,7 +1,7 @@
 import type { Household } from '../apps/mobile/src/services/api/types';
 import { ApiUser } from './support/api-user';
-import { expect, getButton, getItemCard, openApp, test } from './support/fixtures';
-import { getField } from './support/sign-in';
+import { expect, openApp, test } from './support/fixtures';
+import { getButton, getField, getItemCard } from './support/locators';
 
 test("joining by code shows the household's food", async ({ page, owner }) => {
   await owner.addItem({ name: 'Eggs' });
@@ -42,7 +42,7 @@ test("a removed member's phone opens Household Setup without a refresh", async (
   await expect(secondPage.getByText('Set up your household')).toBeVisible();
 });
 
-test('an owner who leaves hands the household to the chosen member', async ({ page, owner }) => {
+test('an owner who leaves transfers ownership to the chosen member', async ({ page, owner }) => {
   await owner.inviteMember('Sam');
   const successor = await owner.inviteMember('Kim');
   await openApp(page, owner, '/household');

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { closeItem } from './support/close-item';
-import { expect, getButton, getItemCard, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
+import { getButton, getItemCard } from './support/locators';
 
 const HISTORY_PAGE_SIZE = 50;
 const UTF8_BYTE_ORDER_MARK = Buffer.from([0xef, 0xbb, 0xbf]);
@@ -15,19 +15,20 @@ async function downloadExport(page: Page, buttonName: string): Promise<Buffer> {
 
 test('insights follow an item that another member throws away', async ({ page, owner }) => {
   const member = await owner.inviteMember();
-  await closeItem(owner, await owner.addItem({ name: 'Milk' }), 'used');
+  await owner.closeItem(await owner.addItem({ name: 'Milk' }), 'used');
   const cream = await owner.addItem({ name: 'Cream', price: 1.85 });
   await openApp(page, owner, '/insights');
   await expect(page.getByText('100%')).toBeVisible();
 
-  await closeItem(member, cream, 'discarded');
+  await member.closeItem(cream, 'discarded');
 
   await expect(page.getByText('50%')).toBeVisible();
   await expect(page.getByText('£1.85')).toBeVisible();
 });
 
 test('Restore returns a thrown away item to the inventory', async ({ page, owner }) => {
-  await closeItem(await owner.inviteMember(), await owner.addItem({ name: 'Milk' }), 'discarded');
+  const member = await owner.inviteMember();
+  await member.closeItem(await owner.addItem({ name: 'Milk' }), 'discarded');
   await openApp(page, owner, '/history');
   await expect(page.getByText('Thrown away by Sam')).toBeVisible();
 
@@ -40,7 +41,7 @@ test('Restore returns a thrown away item to the inventory', async ({ page, owner
 
 test('scrolling the history reaches an item beyond the first page', async ({ page, owner }) => {
   for (let index = 0; index <= HISTORY_PAGE_SIZE; index += 1) {
-    await closeItem(owner, await owner.addItem({ name: `Yoghurt ${index}` }), 'used');
+    await owner.closeItem(await owner.addItem({ name: `Yoghurt ${index}` }), 'used');
   }
   await openApp(page, owner, '/history');
   await getButton(page, `Restore Yoghurt ${HISTORY_PAGE_SIZE}`).hover();

@@ -1,20 +1,21 @@
-import type { Page } from '@playwright/test';
-import { expect, getButton, getItemCard, openApp, swipeCardOpen, test } from './support/fixtures';
-import { expectUrgency } from './support/urgency';
+import type { Locator, Page } from '@playwright/test';
+import { expect, openApp, test } from './support/fixtures';
+import { expectUrgency, swipeCardOpen } from './support/item-cards';
+import { getButton, getField, getItemCard, getTab } from './support/locators';
 
-function getCards(page: Page) {
+function getCards(page: Page): Locator {
   return page.getByRole('button', { name: /, (fridge|freezer|pantry), / });
 }
 
-async function pickExpiryDate(page: Page, isoDate: string) {
+async function pickExpiryDate(page: Page, isoDate: string): Promise<void> {
   await getButton(page, /^Expires/).click();
-  await page.getByLabel('Date', { exact: true }).fill(isoDate);
+  await getField(page, 'Date').fill(isoDate);
   await getButton(page, 'Done').click();
 }
 
-async function addMilk(page: Page, expiryDate: string) {
+async function addMilk(page: Page, expiryDate: string): Promise<void> {
   await getButton(page, /^Manual/).click();
-  await page.getByLabel('Name').fill('Milk');
+  await getField(page, 'Name').fill('Milk');
   await pickExpiryDate(page, expiryDate);
   await getButton(page, 'Save').click();
 }
@@ -32,7 +33,7 @@ test.describe('milk that expires in two days', () => {
   });
 
   test('is listed in Expiring Soon', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Expiring Soon' }).click();
+    await getTab(page, 'Expiring Soon').click();
 
     await expect(page.getByText('1 item to use first')).toBeVisible();
     await expect(getItemCard(page, 'Milk')).toContainText('Dairy');
@@ -113,14 +114,14 @@ test('swiping a card offers "Thrown away"', async ({ page, owner }) => {
 
 test('every field of the form reaches the server', async ({ page, owner }) => {
   await openApp(page, owner, '/add/manual');
-  await page.getByLabel('Name').fill('Crème fraîche');
-  await page.getByLabel('Quantity').fill('1,5');
+  await getField(page, 'Name').fill('Crème fraîche');
+  await getField(page, 'Quantity').fill('1,5');
   await getButton(page, 'Unit: pcs').click();
   await page.getByRole('radio', { name: 'Litres (L)', exact: true }).click();
   await page.getByRole('switch', { name: 'Opened' }).click();
-  await page.getByLabel('Note').fill('Top shelf\nFor Sunday');
-  await page.getByLabel('Brand').fill('Meadow');
-  await page.getByLabel('Price (GBP)').fill('2.49');
+  await getField(page, 'Note').fill('Top shelf\nFor Sunday');
+  await getField(page, 'Brand').fill('Meadow');
+  await getField(page, 'Price (GBP)').fill('2.49');
 
   await getButton(page, 'Save').click();
 

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './support/addresses';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './support/urls';
 
 const PHONE_VIEWPORT = { width: 390, height: 844 };
 const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };

@@ -1,4 +1,5 @@
-import { expect, getButton, getItemCard, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
+import { getButton, getField, getItemCard } from './support/locators';
 
 test.beforeEach(async ({ page, owner }) => {
   await openApp(page, owner);
@@ -19,7 +20,7 @@ test('a photographed receipt becomes items', async ({ page, owner }) => {
 test('a corrected row is saved with its new name', async ({ page }) => {
   await getButton(page, 'Take a photo').click();
   await getButton(page, /^Edit Cheddar/).click();
-  await page.getByLabel('Name', { exact: true }).fill('Red Leicester');
+  await getField(page, 'Name').fill('Red Leicester');
   await getButton(page, 'Done').click();
 
   await getButton(page, 'Add selected (7)').click();

@@ -1,5 +1,5 @@
-import type { ShoppingEntry } from '../apps/mobile/src/services/api/types';
-import { expect, getButton, getItemCard, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
+import { getButton, getItemCard, getTab } from './support/locators';
 
 test.beforeEach(async ({ owner }) => {
   await owner.addItem({ name: 'Salmon fillets', categoryName: 'Fish', daysLeft: 0, price: 4.5 });
@@ -15,7 +15,7 @@ test('cooking a recipe for an expiring item shows up in Insights', async ({
   await expect(page.getByText('Nothing in the last 4 weeks')).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await page.getByRole('tab', { name: 'Expiring Soon' }).click();
+  await getTab(page, 'Expiring Soon').click();
   await getButton(page, 'Find recipes').click();
   const recipePagePromise = context.waitForEvent('page');
   await page.getByRole('link', { name: /^Creamy salmon chowder/ }).click();
@@ -28,7 +28,7 @@ test('cooking a recipe for an expiring item shows up in Insights', async ({
   await getButton(page, 'Mark 1 as used').click();
   await expect(page.getByText('Salmon fillets used').first()).toBeAttached();
 
-  await page.getByRole('tab', { name: 'Household' }).click();
+  await getTab(page, 'Household').click();
   await getButton(page, /^Insights/).click();
   await expect(page.getByText('100%', { exact: true })).toBeVisible();
   await expect(page.getByText('£4.50').first()).toBeVisible();
@@ -37,7 +37,7 @@ test('cooking a recipe for an expiring item shows up in Insights', async ({
 test("an item's Recipes shortcut replaces an earlier choice of foods", async ({ page, owner }) => {
   await openApp(page, owner, '/recipes');
   await page.getByRole('checkbox', { name: 'Milk' }).click();
-  await page.getByRole('tab', { name: 'Inventory' }).click();
+  await getTab(page, 'Inventory').click();
   await getItemCard(page, 'Acme Whole Milk 2L').click();
 
   await getButton(page, 'Recipes').click();
@@ -48,7 +48,7 @@ test("an item's Recipes shortcut replaces an earlier choice of foods", async ({ 
 test('Find recipes returns to the most urgent foods', async ({ page, owner }) => {
   await openApp(page, owner, '/recipes');
   await page.getByRole('checkbox', { name: 'Salmon' }).click();
-  await page.getByRole('tab', { name: 'Expiring Soon' }).click();
+  await getTab(page, 'Expiring Soon').click();
 
   await getButton(page, 'Find recipes').click();
 
@@ -63,6 +63,6 @@ test('missing ingredients reach the shared shopping list', async ({ page, owner 
     .click();
 
   await expect
-    .poll(() => owner.request<ShoppingEntry[]>('GET', '/shopping-entries'))
+    .poll(() => owner.listEntries())
     .toContainEqual(expect.objectContaining({ name: 'Potatoes' }));
 });

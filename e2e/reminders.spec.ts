@@ -1,9 +1,10 @@
 import { format } from 'date-fns/format';
 import type { Category, Profile } from '../apps/mobile/src/services/api/types';
 import { requestApi } from './support/api-user';
-import { expect, getButton, getItemCard, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
+import { expectUrgency } from './support/item-cards';
+import { getButton, getField, getItemCard, getTab } from './support/locators';
 
-const GREEN_BADGE_COLOR = 'rgb(234, 245, 218)';
 /** Leaves at least 15 seconds to arrange the test before the chosen minute begins. */
 const DIGEST_LEAD_TIME_MS = 75_000;
 const PUSH_TIMEOUT_MS = DIGEST_LEAD_TIME_MS + 15_000;
@@ -13,7 +14,7 @@ test.describe('Milk expires in 2 days when Dairy is set to 1 day', () => {
     await owner.addItem({ name: 'Milk', daysLeft: 2 });
     await openApp(page, owner, '/expiring');
     await expect(getItemCard(page, 'Milk')).toBeVisible();
-    await page.getByRole('tab', { name: 'Household' }).click();
+    await getTab(page, 'Household').click();
     await getButton(page, /^Reminders/).click();
 
     await getButton(page, 'Fewer days for Dairy').dblclick();
@@ -21,16 +22,13 @@ test.describe('Milk expires in 2 days when Dairy is set to 1 day', () => {
   });
 
   test('its card turns green', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Inventory' }).click();
+    await getTab(page, 'Inventory').click();
 
-    await expect(getItemCard(page, 'Milk').getByTestId('badge')).toHaveCSS(
-      'background-color',
-      GREEN_BADGE_COLOR,
-    );
+    await expectUrgency(getItemCard(page, 'Milk'), 'green');
   });
 
   test('it leaves Expiring Soon', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Expiring Soon' }).click();
+    await getTab(page, 'Expiring Soon').click();
 
     await expect(page.getByRole('heading', { name: 'Expiring Soon' })).toBeVisible();
     await expect(getItemCard(page, 'Milk')).toBeHidden();
@@ -73,7 +71,7 @@ test('a digest set for the next minute arrives naming the expired item', async (
   await openApp(page, owner, '/reminders');
   await getButton(page, /^Send at/).click();
   const digestTime = format(Date.now() + DIGEST_LEAD_TIME_MS, 'HH:mm');
-  await page.getByLabel('Time', { exact: true }).fill(digestTime);
+  await getField(page, 'Time').fill(digestTime);
   await getButton(page, 'Done').click();
   await expect
     .poll(() => owner.request('GET', '/profile'))

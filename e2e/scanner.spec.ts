@@ -1,12 +1,13 @@
-import { expect, getButton, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
+import { getButton, getField } from './support/locators';
 
 test('scanning a known barcode prefills Add Item with the product', async ({ page, owner }) => {
   await openApp(page, owner, '/add/scan');
 
   await getButton(page, 'Sample: Milk').click();
 
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Whole Milk');
-  await expect(page.getByRole('textbox', { name: 'Brand' })).toHaveValue('Acme');
+  await expect(getField(page, 'Name')).toHaveValue('Whole Milk');
+  await expect(getField(page, 'Brand')).toHaveValue('Acme');
 });
 
 test('opening Scan with the camera denied shows the explanation screen', async ({
@@ -28,15 +29,15 @@ test('an in-store code with another price suggests the name given before', async
 }) => {
   await openApp(page, owner, '/add/scan');
   await getButton(page, 'Sample: In-store').click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Mince');
+  await getField(page, 'Name').fill('Mince');
   await getButton(page, 'Save, add more').click();
   await expect.poll(() => owner.listItems()).toHaveLength(1);
 
   await getButton(page, 'Type the number').click();
-  await page.getByLabel('Number under the barcode').fill('2112345007250');
+  await getField(page, 'Number under the barcode').fill('2112345007250');
   await getButton(page, 'Look it up').click();
 
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Mince');
+  await expect(getField(page, 'Name')).toHaveValue('Mince');
 });
 
 test('a UPC-E code finds the product that the catalogue stores unexpanded', async ({
@@ -45,9 +46,9 @@ test('a UPC-E code finds the product that the catalogue stores unexpanded', asyn
 }) => {
   await openApp(page, owner, '/add/scan');
   await getButton(page, 'Type the number').click();
-  await page.getByLabel('Number under the barcode').fill('03523322');
+  await getField(page, 'Number under the barcode').fill('03523322');
 
   await page.keyboard.press('Enter');
 
-  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Orange Juice');
+  await expect(getField(page, 'Name')).toHaveValue('Orange Juice');
 });

@@ -1,13 +1,14 @@
 import type { Page } from '@playwright/test';
-import { expect, getButton, getItemCard, openApp, test } from './support/fixtures';
+import { expect, openApp, test } from './support/fixtures';
+import { getButton, getField, getItemCard } from './support/locators';
 
-async function addItem(page: Page, name: string) {
+async function addItem(page: Page, name: string): Promise<void> {
   await getButton(page, 'Add item').click();
-  await page.getByLabel('Name').fill(name);
+  await getField(page, 'Name').fill(name);
   await getButton(page, 'Save').click();
 }
 
-async function consumeTwoApples(page: Page) {
+async function consumeTwoApples(page: Page): Promise<void> {
   await getItemCard(page, 'Apples').click();
   await getButton(page, 'Use some').click();
   await getButton(page, 'More').click();

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { API_URL } from '../support/addresses';
 import { ApiUser, PASSWORD, requestApi } from '../support/api-user';
 import { captureScreen } from '../support/capture-screen';
 import { openEmailLink } from '../support/email-links';
-import { expect, getButton, openApp, test } from '../support/fixtures';
-import { getField, signIn } from '../support/sign-in';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
+import { abortRequests, stallRequests } from '../support/network';
+import { signIn } from '../support/sign-in';
 
-const VERIFY_URL = `${API_URL}/auth/email-link/verify`;
+const VERIFY_PATH = '/auth/email-link/verify';
 const UNKNOWN_LINK_PATH = '/email-link?token=unknown';
 
 test('sign in', async ({ page, context, owner }) => {
@@ -43,14 +44,14 @@ test('forgotten password', async ({ page, owner }) => {
 });
 
 test('pending link', async ({ page }) => {
-  await page.route(VERIFY_URL, () => undefined);
+  await stallRequests(page, VERIFY_PATH);
   await page.goto(UNKNOWN_LINK_PATH);
   await expect(page.getByText('Signing you in')).toBeVisible();
   await captureScreen(page, 'email-link-loading');
 });
 
 test('link without a connection', async ({ page }) => {
-  await page.route(VERIFY_URL, (route) => route.abort());
+  await abortRequests(page, VERIFY_PATH);
   await page.goto(UNKNOWN_LINK_PATH);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'email-link-offline');

@@ -1,7 +1,7 @@
 import { ApiUser } from '../support/api-user';
 import { captureScreen } from '../support/capture-screen';
-import { expect, getButton, openApp, test } from '../support/fixtures';
-import { getField } from '../support/sign-in';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
 
 // Both have 40 characters, the most that the server accepts.
 const LONG_HOUSEHOLD_NAME = 'The Old Rectory at Upper Slaughter Green';

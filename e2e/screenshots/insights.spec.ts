@@ -1,17 +1,16 @@
-import { API_URL } from '../support/addresses';
 import { ApiUser } from '../support/api-user';
 import { captureScreen } from '../support/capture-screen';
-import { closeItem } from '../support/close-item';
-import { expect, getButton, openApp, test } from '../support/fixtures';
-
-const LONG_NAME = 'Extra mature farmhouse cheddar with caramelised onion relish';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { LONG_NAME } from '../support/long-name';
+import { failRequests, stallRequests } from '../support/network';
 
 const SCREENS = [
-  { name: 'insights', requestUrl: `${API_URL}/insights*`, loadedText: 'of your food got eaten' },
-  { name: 'history', requestUrl: `${API_URL}/items/history*`, loadedText: 'Restore' },
+  { name: 'insights', requestPath: '/insights*', loadedText: 'of your food got eaten' },
+  { name: 'history', requestPath: '/items/history*', loadedText: 'Restore' },
 ];
 
-for (const { name, requestUrl, loadedText } of SCREENS) {
+for (const { name, requestPath, loadedText } of SCREENS) {
   test.describe(name, () => {
     test('demo household', async ({ page }) => {
       await openApp(page, await ApiUser.signInToDemo(), `/${name}`);
@@ -20,11 +19,8 @@ for (const { name, requestUrl, loadedText } of SCREENS) {
     });
 
     test('long name', async ({ page, context, owner }) => {
-      await closeItem(
-        await owner.inviteMember(),
-        await owner.addItem({ name: LONG_NAME }),
-        'discarded',
-      );
+      const member = await owner.inviteMember();
+      await member.closeItem(await owner.addItem({ name: LONG_NAME }), 'discarded');
       await openApp(page, owner, `/${name}`);
       await page.getByText(LONG_NAME).scrollIntoViewIfNeeded();
       await captureScreen(page, `${name}-long-name`);
@@ -40,15 +36,14 @@ for (const { name, requestUrl, loadedText } of SCREENS) {
     });
 
     test('first load', async ({ page, owner }) => {
-      await page.route(requestUrl, () => undefined);
+      await stallRequests(page, requestPath);
       await openApp(page, owner, `/${name}`);
       await expect(getButton(page, 'Back')).toBeVisible();
       await captureScreen(page, `${name}-loading`);
     });
 
     test('failed load', async ({ page, owner }) => {
-      const json = { error: { code: 'internal_error', message: 'injected failure' } };
-      await page.route(requestUrl, (route) => route.fulfill({ status: 500, json }));
+      await failRequests(page, requestPath);
       await openApp(page, owner, `/${name}`);
       await expect(getButton(page, 'Retry')).toBeVisible();
       await captureScreen(page, `${name}-error`);

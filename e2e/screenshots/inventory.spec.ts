@@ -1,9 +1,10 @@
-import { API_URL } from '../support/addresses';
 import { ApiUser } from '../support/api-user';
 import { captureScreen } from '../support/capture-screen';
-import { expect, getButton, getItemCard, openApp, swipeCardOpen, test } from '../support/fixtures';
-
-const LONG_NAME = 'Extra mature farmhouse cheddar with caramelised onion relish';
+import { expect, openApp, test } from '../support/fixtures';
+import { swipeCardOpen } from '../support/item-cards';
+import { getButton, getField, getItemCard, getTab } from '../support/locators';
+import { LONG_NAME } from '../support/long-name';
+import { failRequests, stallRequests } from '../support/network';
 
 test.describe('demo household', () => {
   test.beforeEach(async ({ page }) => {
@@ -16,7 +17,7 @@ test.describe('demo household', () => {
     await getButton(page, /Sort by category/).click();
     await captureScreen(page, 'inventory-by-category');
     await getButton(page, 'Search').click();
-    await page.getByLabel('Search your food').fill('marmite');
+    await getField(page, 'Search your food').fill('marmite');
     await captureScreen(page, 'inventory-no-matches');
   });
 
@@ -27,7 +28,7 @@ test.describe('demo household', () => {
   });
 
   test('expiring soon', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Expiring Soon' }).click();
+    await getTab(page, 'Expiring Soon').click();
     await captureScreen(page, 'expiring');
     await swipeCardOpen(getItemCard(page, 'Baby spinach'));
     await captureScreen(page, 'expiring-swiped');
@@ -55,7 +56,7 @@ test.describe('demo household', () => {
     await getButton(page, 'Add item').click();
     await getButton(page, 'Save').click();
     await captureScreen(page, 'item-add-invalid');
-    await page.getByLabel('Name').fill('Strawberries');
+    await getField(page, 'Name').fill('Strawberries');
     await captureScreen(page, 'item-add');
     await getButton(page, /^Category/).click();
     await captureScreen(page, 'item-add-category');
@@ -66,7 +67,7 @@ test('empty household', async ({ page, owner }) => {
   await openApp(page, owner);
   await expect(page.getByText('Nothing tracked yet')).toBeVisible();
   await captureScreen(page, 'inventory-empty');
-  await page.getByRole('tab', { name: 'Expiring Soon' }).click();
+  await getTab(page, 'Expiring Soon').click();
   await captureScreen(page, 'expiring-empty');
 });
 
@@ -97,15 +98,14 @@ test('offline', async ({ page, context, owner }) => {
 });
 
 test('first load', async ({ page, owner }) => {
-  await page.route(`${API_URL}/items`, () => undefined);
+  await stallRequests(page, '/items');
   await openApp(page, owner);
   await expect(page.getByText('Flat 3')).toBeVisible();
   await captureScreen(page, 'inventory-loading');
 });
 
 test('failed load', async ({ page, owner }) => {
-  const json = { error: { code: 'internal_error', message: 'injected failure' } };
-  await page.route(`${API_URL}/items`, (route) => route.fulfill({ status: 500, json }));
+  await failRequests(page, '/items');
   await openApp(page, owner);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'inventory-error');

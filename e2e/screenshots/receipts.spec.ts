@@ -1,8 +1,8 @@
-import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/capture-screen';
-import { expect, getButton, getItemCard, openApp, test } from '../support/fixtures';
-
-const LONG_NAME = 'Corn-fed free-range chicken breast fillets with lemon butter';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton, getField, getItemCard } from '../support/locators';
+import { LONG_NAME } from '../support/long-name';
+import { abortRequests } from '../support/network';
 
 const FAILURES = [
   { name: 'permission-denied', key: 'crisper.permission.camera', value: 'denied' },
@@ -37,7 +37,7 @@ test('receipt review', async ({ page }) => {
 test('receipt editing', async ({ page }) => {
   await getButton(page, 'Take a photo').click();
   await getButton(page, /^Edit Chicken breast/).click();
-  await page.getByLabel('Name', { exact: true }).fill(LONG_NAME);
+  await getField(page, 'Name').fill(LONG_NAME);
   await getButton(page, 'Done').click();
   await page.getByRole('checkbox', { name: 'Bananas' }).click();
   await captureScreen(page, 'receipt-review-long-name');
@@ -50,7 +50,7 @@ test('view receipt', async ({ page }) => {
   await getButton(page, 'Take a photo').click();
   await getButton(page, 'Add selected (7)').click();
   await getItemCard(page, 'Chicken breast').click();
-  await page.route(`${API_URL}/media/*`, (route) => route.abort());
+  await abortRequests(page, '/media/*');
   await getButton(page, 'View receipt').click();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'receipt-photo-error');

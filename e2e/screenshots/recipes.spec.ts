@@ -1,10 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
-import { API_URL } from '../support/addresses';
 import { ApiUser } from '../support/api-user';
 import { captureScreen } from '../support/capture-screen';
-import { expect, getButton, openApp, test } from '../support/fixtures';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
+import { LONG_NAME } from '../support/long-name';
+import { abortRequests, failRequests, stallRequests } from '../support/network';
 
-const SEARCH_URL = `${API_URL}/recipes?*`;
+const SEARCH_PATH = '/recipes?*';
 
 function getCookedButton(page: Page): Locator {
   return getButton(page, 'I cooked this').first();
@@ -23,8 +25,7 @@ test('recipes', async ({ page }) => {
 });
 
 test('recipes for an item with a long name', async ({ page, owner }) => {
-  const name = 'Extra mature farmhouse cheddar with caramelised onion relish';
-  const { id } = await owner.addItem({ name, daysLeft: 1 });
+  const { id } = await owner.addItem({ name: LONG_NAME, daysLeft: 1 });
   await openApp(page, owner, `/recipes?itemId=${id}`);
   await getButton(page, /missing to shopping list/)
     .first()
@@ -44,15 +45,14 @@ test('recipes without food', async ({ page, owner }) => {
 });
 
 test('recipes while loading', async ({ page }) => {
-  await page.route(SEARCH_URL, () => undefined);
+  await stallRequests(page, SEARCH_PATH);
   await openDemoRecipes(page);
   await expect(page.getByRole('checkbox', { name: 'Salmon' })).toBeVisible();
   await captureScreen(page, 'recipes-loading');
 });
 
 test('recipes past the rate limit', async ({ page }) => {
-  const json = { error: { code: 'rate_limited', message: 'rate limit exceeded' } };
-  await page.route(SEARCH_URL, (route) => route.fulfill({ status: 429, json }));
+  await failRequests(page, SEARCH_PATH, 429, 'rate_limited');
   await openDemoRecipes(page);
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'recipes-error');
@@ -62,7 +62,7 @@ test('recipes offline', async ({ page }) => {
   await openDemoRecipes(page);
   await expect(getCookedButton(page)).toBeVisible();
   // Only the API is cut off: the preview fetches the mascot, which a phone has in its bundle.
-  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await abortRequests(page, '/**');
   await page.getByRole('checkbox', { name: 'Salmon' }).click();
   await expect(page.getByText('Recipes need a connection')).toBeVisible();
   await captureScreen(page, 'recipes-offline');

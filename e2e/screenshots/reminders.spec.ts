@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 import type { PermissionStatus } from '../../apps/mobile/src/adapters/permission-status';
 import { ApiUser } from '../support/api-user';
 import { captureScreen } from '../support/capture-screen';
-import { expect, getButton, openApp, test } from '../support/fixtures';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
+import { LONG_NAME } from '../support/long-name';
 
 const LONG_CATEGORY_NAME = 'Sauces, pickles, chutneys and condiments';
 
@@ -32,10 +34,7 @@ test('reminders of a member', async ({ page }) => {
 
 test('reminders with long names', async ({ page, owner }) => {
   await owner.request('POST', '/categories', { name: LONG_CATEGORY_NAME, reminder_days: 30 });
-  await owner.addItem({
-    name: 'Slow-roasted tomato, red pepper and mascarpone sauce for two',
-    daysLeft: 1,
-  });
+  await owner.addItem({ name: LONG_NAME, daysLeft: 1 });
   await openApp(page, owner, '/reminders');
   await expect(page.getByText("Today's digest")).toBeVisible();
   await captureScreen(page, 'reminders-long-names');
@@ -64,9 +63,9 @@ for (const permission of ['denied', 'undetermined'] as const) {
 
 test('new category', async ({ page, owner }) => {
   await openApp(page, owner, '/categories/new');
-  await expect(page.getByLabel('Name')).toBeVisible();
+  await expect(getField(page, 'Name')).toBeVisible();
   await captureScreen(page, 'category-new');
-  await page.getByLabel('Days of warning').fill('45');
+  await getField(page, 'Days of warning').fill('45');
   await getButton(page, 'Save').click();
   await captureScreen(page, 'category-errors');
 });
@@ -74,7 +73,7 @@ test('new category', async ({ page, owner }) => {
 test('notification prompt', async ({ page, owner }) => {
   await setNotificationPermission(page, 'undetermined');
   await openApp(page, owner, '/add/manual');
-  await page.getByLabel('Name').fill('Milk');
+  await getField(page, 'Name').fill('Milk');
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Not now')).toBeVisible();
   await captureScreen(page, 'notification-prompt');

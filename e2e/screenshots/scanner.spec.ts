@@ -1,8 +1,8 @@
-import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/capture-screen';
-import { expect, getButton, openApp, test } from '../support/fixtures';
-
-const LONG_NAME = 'Organic unhomogenised whole milk from grass-fed Jersey herds';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton, getField } from '../support/locators';
+import { LONG_NAME } from '../support/long-name';
+import { abortRequests } from '../support/network';
 
 test.describe('camera allowed', () => {
   test.beforeEach(async ({ page, owner }) => {
@@ -23,14 +23,14 @@ test.describe('camera allowed', () => {
 
   test('typed number', async ({ page }) => {
     await getButton(page, 'Type the number').click();
-    await page.getByLabel('Number under the barcode').fill('5012345678901');
+    await getField(page, 'Number under the barcode').fill('5012345678901');
     await getButton(page, 'Look it up').click();
     await expect(page.getByText(/doesn't look right/)).toBeVisible();
     await captureScreen(page, 'scan-typed-number');
   });
 
   test('offline', async ({ page }) => {
-    await page.route(`${API_URL}/**`, (route) => route.abort());
+    await abortRequests(page, '/**');
     await getButton(page, 'Sample: Milk').click();
     await expect(page.getByText(/You're offline/)).toBeVisible();
     await captureScreen(page, 'scan-lookup-failed');

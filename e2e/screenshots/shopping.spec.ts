@@ -1,11 +1,11 @@
-import { API_URL } from '../support/addresses';
 import { ApiUser } from '../support/api-user';
 import { captureScreen } from '../support/capture-screen';
-import { expect, getButton, openApp, test } from '../support/fixtures';
-import { addEntries, getEntry } from '../support/shopping-list';
+import { expect, openApp, test } from '../support/fixtures';
+import { getButton, getEntry, getField } from '../support/locators';
+import { LONG_NAME } from '../support/long-name';
+import { failRequests, stallRequests } from '../support/network';
 
-const LONG_NAME = 'Extra mature farmhouse cheddar with caramelised onion relish';
-const ENTRIES_URL = `${API_URL}/shopping-entries`;
+const ENTRIES_PATH = '/shopping-entries';
 
 test.describe('demo household', () => {
   test.beforeEach(async ({ page }) => {
@@ -16,10 +16,10 @@ test.describe('demo household', () => {
 
   test('shopping list', async ({ page }) => {
     await captureScreen(page, 'shopping');
-    await page.getByLabel('Add to the list').fill('2 kg');
+    await getField(page, 'Add to the list').fill('2 kg');
     await getButton(page, 'Add').click();
     await captureScreen(page, 'shopping-invalid');
-    await page.getByLabel('Add to the list').fill('2 kg ri');
+    await getField(page, 'Add to the list').fill('2 kg ri');
     await captureScreen(page, 'shopping-typing');
     await getButton(page, 'Edit Tomatoes').click();
     await captureScreen(page, 'shopping-edit');
@@ -44,7 +44,7 @@ test('empty list', async ({ page, owner }) => {
 
 test('long name', async ({ page, owner }) => {
   await owner.addItem({ name: LONG_NAME, daysLeft: 12 });
-  await addEntries(owner, [
+  await owner.addEntries([
     { name: LONG_NAME, quantity: 'two of the big packs' },
     { name: 'Toilet roll', quantity: '9' },
   ]);
@@ -54,7 +54,7 @@ test('long name', async ({ page, owner }) => {
 });
 
 test('offline', async ({ page, context, owner }) => {
-  await addEntries(owner, [{ name: 'Lemons', quantity: '3' }]);
+  await owner.addEntries([{ name: 'Lemons', quantity: '3' }]);
   await openApp(page, owner, '/shopping');
   await expect(getEntry(page, 'Lemons')).toBeVisible();
   await context.setOffline(true);
@@ -64,15 +64,14 @@ test('offline', async ({ page, context, owner }) => {
 });
 
 test('first load', async ({ page, owner }) => {
-  await page.route(ENTRIES_URL, () => undefined);
+  await stallRequests(page, ENTRIES_PATH);
   await openApp(page, owner, '/shopping');
-  await expect(page.getByLabel('Add to the list')).toBeVisible();
+  await expect(getField(page, 'Add to the list')).toBeVisible();
   await captureScreen(page, 'shopping-loading');
 });
 
 test('failed load', async ({ page, owner }) => {
-  const json = { error: { code: 'internal_error', message: 'injected failure' } };
-  await page.route(ENTRIES_URL, (route) => route.fulfill({ status: 500, json }));
+  await failRequests(page, ENTRIES_PATH);
   await openApp(page, owner, '/shopping');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'shopping-error');

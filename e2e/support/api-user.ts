@@ -4,10 +4,14 @@ import type {
   Household,
   Item,
   ItemCreate,
+  ItemStatus,
+  ItemUpdate,
+  ShoppingEntry,
+  ShoppingEntryCreate,
   TokenResponse,
 } from '../../apps/mobile/src/services/api/types';
 import { addDaysToIsoDate, toIsoDate } from '../../apps/mobile/src/shared/dates';
-import { API_URL } from './addresses';
+import { API_URL } from './urls';
 
 export const PASSWORD = 'correct-horse-battery';
 
@@ -84,5 +88,20 @@ export class ApiUser {
 
   listItems(): Promise<Item[]> {
     return this.request('GET', '/items');
+  }
+
+  async closeItem(item: Item, status: ItemStatus): Promise<void> {
+    const update: ItemUpdate = { status, updated_at: new Date().toISOString() };
+    await this.request('PATCH', `/items/${item.id}`, update);
+  }
+
+  async addEntries(entries: Omit<ShoppingEntryCreate, 'id'>[]): Promise<void> {
+    for (const entry of entries) {
+      await this.request('POST', '/shopping-entries', { id: randomUUID(), ...entry });
+    }
+  }
+
+  listEntries(): Promise<ShoppingEntry[]> {
+    return this.request('GET', '/shopping-entries');
   }
 }

@@ -1,4 +1,4 @@
-import { test as baseTest, type Locator, type Page } from '@playwright/test';
+import { test as baseTest, type Page } from '@playwright/test';
 import { ApiUser } from './api-user';
 
 export { expect } from '@playwright/test';
@@ -31,24 +31,4 @@ export async function openApp(page: Page, user: ApiUser, path = '/'): Promise<vo
     localStorage.setItem('crisper.token', token);
   }, user.token);
   await page.goto(path);
-}
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getItemCard(page: Page, name: string): Locator {
-  return page.getByRole('button', { name: new RegExp(`^${name}, `) });
-}
-
-export async function swipeCardOpen(card: Locator): Promise<void> {
-  await card.hover();
-  const box = await card.boundingBox();
-  if (!box) throw new Error('card has no bounding box');
-  const { mouse } = card.page();
-  const centerY = box.y + box.height / 2;
-  await mouse.move(box.x + box.width * 0.8, centerY);
-  await mouse.down();
-  await mouse.move(box.x, centerY, { steps: 8 });
-  await mouse.up();
 }

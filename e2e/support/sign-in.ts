@@ -1,9 +1,5 @@
-import type { Locator, Page } from '@playwright/test';
-import { getButton } from './fixtures';
-
-export function getField(page: Page, label: string): Locator {
-  return page.getByLabel(label, { exact: true });
-}
+import type { Page } from '@playwright/test';
+import { getButton, getField } from './locators';
 
 export async function signIn(page: Page, email: string, password: string): Promise<void> {
   await getField(page, 'Email').fill(email);
