@@ -17,8 +17,9 @@ function checkBundle(platform: string): void {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
-  if (!sources.includes(ENTRY_SOURCE))
+  if (!sources.includes(ENTRY_SOURCE)) {
     throw new Error(`${bundlePath} lacks source=${ENTRY_SOURCE}`);
+  }
 
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source));
   if (developmentSources.length > 0) {

@@ -36,8 +36,9 @@ export async function requestApi<Body>(
     body: data && JSON.stringify(data),
   });
   const text = await response.text();
-  if (!response.ok)
+  if (!response.ok) {
     throw new Error(`${method} ${path} returned status=${response.status}: ${text}`);
+  }
   return JSON.parse(text || 'null') as Body;
 }
 

@@ -41,8 +41,9 @@ export function createAxiosAdapter(
 ): AxiosAdapter {
   return async (config) => {
     const outcome = await handleRequest(toFakeRequest(config));
-    if (outcome === 'networkError')
+    if (outcome === 'networkError') {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    }
     if (outcome === 'timeout') {
       await new Promise((resolve) => setTimeout(resolve, config.timeout));
       throw new AxiosError('timeout exceeded', AxiosError.ECONNABORTED, config);

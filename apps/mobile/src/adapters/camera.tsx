@@ -48,8 +48,9 @@ function CameraView({
 
   useImperativeHandle(ref, () => ({
     takePicture: async () => {
-      if (!nativeViewRef.current)
+      if (!nativeViewRef.current) {
         throw new Error('takePicture was called on an unmounted CameraView');
+      }
       const picture = await nativeViewRef.current.takePictureAsync(PICTURE_OPTIONS);
       return picture.uri;
     },

@@ -36,7 +36,8 @@ function MemberHouseholdRow({ userId, householdId }: SyncScope): ReactNode {
 
 /** Whoever registered the address first may have put the account in their own household. */
 export function AccountHouseholdRow({ profile }: { profile: Profile }): ReactNode {
-  if (profile.household_id === null)
+  if (profile.household_id === null) {
     return <ListRow title="No household yet" leading={HOUSE_ICON} />;
+  }
   return <MemberHouseholdRow userId={profile.id} householdId={profile.household_id} />;
 }

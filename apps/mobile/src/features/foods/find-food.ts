@@ -17,22 +17,16 @@ const matchesByText = new Map<string, FoodMatch | undefined>();
 function computeMatch(text: string): FoodMatch | undefined {
   const tokens = tokenizeText(text);
   const head = findHeadTerm(tokens);
-  if (!head) {
-    return undefined;
-  }
+  if (!head) return undefined;
   const processedFood = findProcessedFood(head.food, tokens);
-  if (processedFood) {
-    return { food: processedFood, term: processedFood.name };
-  }
+  if (processedFood) return { food: processedFood, term: processedFood.name };
   return { food: head.food, term: head.kind === 'keyword' ? head.food.name : head.term };
 }
 
 /** Matches an item name, product title, receipt row or ingredient to the dictionary. Memoized. */
 export function matchFood(text: string): FoodMatch | undefined {
   if (!matchesByText.has(text)) {
-    if (matchesByText.size >= MAX_CACHE_SIZE) {
-      matchesByText.clear();
-    }
+    if (matchesByText.size >= MAX_CACHE_SIZE) matchesByText.clear();
     matchesByText.set(text, computeMatch(text));
   }
   return matchesByText.get(text);

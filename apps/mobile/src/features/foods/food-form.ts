@@ -72,9 +72,7 @@ function applyFoodForm(food: Food, form: FoodForm): Food {
   const storage = form.getStorage(food);
   const genericName = getPlainName(food);
   const listedFood = findHeadTerm(tokenizeText(`${form.adjective} ${genericName}`))?.food;
-  if (listedFood?.seedKey === storage.seedKey) {
-    return listedFood;
-  }
+  if (listedFood?.seedKey === storage.seedKey) return listedFood;
   const name = `${form.adjective} ${food.name.toLowerCase()}`;
   return { ...food, ...storage, name, genericName, synonyms: [] };
 }

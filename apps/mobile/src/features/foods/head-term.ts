@@ -20,9 +20,7 @@ const CLAUSE_PREPOSITIONS = new Set(tokenizeText('with in for'));
 /** Returns whether the text only describes itself by the food: "no salt", "cheese flavour". */
 function isNegated({ startIndex, endIndex, value }: Mention, tokens: string[]): boolean {
   const isFreeRange = tokens[endIndex + 1] === 'range';
-  if (isFreeRange || value.food.role === 'product') {
-    return false;
-  }
+  if (isFreeRange || value.food.role === 'product') return false;
   return (
     NEGATING_PREFIXES.has(tokens[startIndex - 1] ?? '') ||
     NEGATING_SUFFIXES.has(tokens[endIndex] ?? '')
@@ -49,9 +47,7 @@ function getPrecedence({ value }: Mention): number {
 /** Returns the term that says what the text is: highest in precedence, then last in the text. */
 export function findHeadTerm(tokens: string[]): FoodTerm | undefined {
   const { foodMentions, hasNonFoodTerm } = findMentions(tokens);
-  if (hasNonFoodTerm) {
-    return undefined;
-  }
+  if (hasNonFoodTerm) return undefined;
   const mentions = foodMentions.filter((mention) => !isNegated(mention, tokens));
   const [head] = selectMainClause(mentions, tokens).sort(
     (first, second) =>

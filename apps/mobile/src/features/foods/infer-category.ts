@@ -24,9 +24,7 @@ let vocabulary: string[] | undefined;
 
 function correctToken(token: string): string {
   vocabulary ??= [...new Set(FOOD_TERMS.flatMap(({ term }) => tokenizeText(term)))];
-  if (token.length < MIN_CORRECTED_TOKEN_LENGTH || vocabulary.includes(token)) {
-    return token;
-  }
+  if (token.length < MIN_CORRECTED_TOKEN_LENGTH || vocabulary.includes(token)) return token;
   return vocabulary.find((knownToken) => isTypoOf(token, knownToken)) ?? token;
 }
 
@@ -40,12 +38,8 @@ function isDefinite(food: Food): boolean {
  */
 export function inferSeedKey(title: string): SeedKey {
   const food = findFood(title);
-  if (food && isDefinite(food)) {
-    return food.seedKey;
-  }
-  if (isNonFood(title)) {
-    return 'other';
-  }
+  if (food && isDefinite(food)) return food.seedKey;
+  if (isNonFood(title)) return 'other';
   const tokens = tokenizeText(title);
   const [cue] = findPhrases(CUE_INDEX, tokens);
   return (

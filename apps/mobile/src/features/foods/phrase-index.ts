@@ -44,9 +44,7 @@ function findLongestPhrase<Value>(
   let node: PhraseIndex<Value> | undefined = index;
   for (let startIndex = endIndex - 1; node && startIndex >= 0; startIndex -= 1) {
     node = node.children.get(tokens[startIndex] ?? '');
-    if (node?.value !== undefined) {
-      match = { value: node.value, startIndex, endIndex };
-    }
+    if (node?.value !== undefined) match = { value: node.value, startIndex, endIndex };
   }
   return match;
 }
@@ -63,9 +61,7 @@ export function findPhrases<Value>(
   let endIndex = tokens.length;
   while (endIndex > 0) {
     const match = findLongestPhrase(index, tokens, endIndex);
-    if (match) {
-      matches.push(match);
-    }
+    if (match) matches.push(match);
     endIndex = match?.startIndex ?? endIndex - 1;
   }
   return matches;

@@ -88,14 +88,10 @@ function listCommonFoods(limit: number): FoodSuggestion[] {
  * common. A blank query returns the most common foods.
  */
 export function searchFoods(query: string, limit: number): FoodSuggestion[] {
-  if (query.trim() === '') {
-    return listCommonFoods(limit);
-  }
+  if (query.trim() === '') return listCommonFoods(limit);
   const suggestionsByFood = new Map<Food, FoodSuggestion>();
   for (const { name, food } of findEntries(splitWords(query).join(' '))) {
-    if (!suggestionsByFood.has(food)) {
-      suggestionsByFood.set(food, { name, food });
-    }
+    if (!suggestionsByFood.has(food)) suggestionsByFood.set(food, { name, food });
   }
   return [...suggestionsByFood.values()].slice(0, limit);
 }

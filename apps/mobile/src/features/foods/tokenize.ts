@@ -19,9 +19,7 @@ const SPELLINGS = new Map(Object.entries(spellings));
 const INVARIANT_WORDS = new Set(['greens', 'crisps', 'sweets', 'chips', 'franks', 'wraps']);
 
 function stemWord(word: string): string {
-  if (INVARIANT_WORDS.has(word)) {
-    return word;
-  }
+  if (INVARIANT_WORDS.has(word)) return word;
   return word
     .replace(PLURAL_ENDING_PATTERN, '$1')
     .replace(RESIDUAL_E_PATTERN, '$1')

@@ -12,8 +12,9 @@ function MissingItemContent(): ReactNode {
   const { isLoaded, isFetching, error, refetch } = useItems();
   // A notification can open an item that is newer than the cached list.
   if (isFetching) return <Skeleton rowCount={3} />;
-  if (!isLoaded)
+  if (!isLoaded) {
     return <ErrorState title="We couldn't load this item" error={error} onRetry={refetch} />;
+  }
   return (
     <EmptyState
       mood="searching"

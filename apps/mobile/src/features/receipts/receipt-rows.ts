@@ -36,8 +36,9 @@ function sumValues(
   second: RowValues,
 ): { quantity: number; price: number | null } {
   const quantity = roundQuantity((first.quantity ?? 1) + (second.quantity ?? 1));
-  if (typeof first.price !== 'number' || typeof second.price !== 'number')
+  if (typeof first.price !== 'number' || typeof second.price !== 'number') {
     return { quantity, price: null };
+  }
   return { quantity, price: roundPrice(first.price + second.price) };
 }
 

@@ -77,8 +77,9 @@ export function ViewReceiptScreen({ itemId }: { itemId: string }): ReactNode {
   if (!item || !session) return <MissingItemScreen />;
 
   const path = item.receipt_image_url ?? '';
-  if (MEDIA_PATH_PATTERN.test(path))
+  if (MEDIA_PATH_PATTERN.test(path)) {
     return <ReceiptPhotoScreen path={path} token={session.token} />;
+  }
   return (
     <Screen header={<StackHeader title="Receipt" />}>
       <EmptyState

@@ -78,10 +78,11 @@ export function SearchPlaceholder({
     );
   }
   if (search.isPending || search.isPlaceholderData || search.isFetching) return <RecipeSkeleton />;
-  if (search.error)
+  if (search.error) {
     return (
       <ErrorState title="We couldn't get your recipes" error={search.error} onRetry={retrySearch} />
     );
+  }
   return (
     <EmptyState
       mood="searching"

@@ -17,9 +17,11 @@ function ProductScanner({ onComplete }: { onComplete: (scan: ScanResult) => void
   const [undatedScan, setUndatedScan] = useState<ScanResult | null>(null);
 
   const barcodeStep = useBarcodeStep((scan) => {
-    if (useScannerStore.getState().isDateStepEnabled && scan.expiryDate === null)
+    if (useScannerStore.getState().isDateStepEnabled && scan.expiryDate === null) {
       setUndatedScan(scan);
-    else onComplete(scan);
+    } else {
+      onComplete(scan);
+    }
   });
 
   function completeDateStep(expiryDate: IsoDate | null): void {

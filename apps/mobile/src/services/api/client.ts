@@ -69,8 +69,9 @@ apiClient.interceptors.response.use(
     const apiError = toApiError(error, hasTimedOut(error.config));
     onlineManager.setOnline(apiError.status !== null);
     // A late answer to an earlier session's request must not end the current session.
-    if (error.config?.headers.Authorization === getAuthorizationHeader())
+    if (error.config?.headers.Authorization === getAuthorizationHeader()) {
       handleLostAccess(apiError);
+    }
     throw apiError;
   },
 );

@@ -84,8 +84,9 @@ function hasName(row: ReceiptRow, text: string): boolean {
 export function classifyRow(row: ReceiptRow): ClassifiedRow {
   const text = correctKeywords(splitWords(row.description.replace(MISREAD_O_PATTERN, '$1o$2')));
   const keywordKind = findKeywordKind(text);
-  if (row.isNegative && keywordKind !== 'void' && keywordKind !== 'total')
+  if (row.isNegative && keywordKind !== 'void' && keywordKind !== 'total') {
     return { ...row, kind: 'discount' };
+  }
   if (keywordKind) return { ...row, kind: keywordKind };
 
   const isKnownProduct =

@@ -99,8 +99,9 @@ function splitCompoundWord(word: string): string | undefined {
   const lastIndex = word.length - MIN_ABBREVIATION_LENGTH;
   for (let index = lastIndex; index >= MIN_ABBREVIATION_LENGTH; index -= 1) {
     const parts = [word.slice(0, index), word.slice(index)];
-    if (parts.every(isKnownWord))
+    if (parts.every(isKnownWord)) {
       return parts.map((part) => EXPANSIONS.get(part) ?? part).join(' ');
+    }
   }
   return undefined;
 }

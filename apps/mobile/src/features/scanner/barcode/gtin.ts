@@ -27,8 +27,9 @@ export function expandUpcE(code: string): string {
   // The digit before the check digit encodes the index of the suppressed zeros.
   const modeDigit = code.charAt(6);
   const checkDigit = code.charAt(7);
-  if (modeDigit <= '2')
+  if (modeDigit <= '2') {
     return `${code.slice(0, 3)}${modeDigit}0000${code.slice(3, 6)}${checkDigit}`;
+  }
   if (modeDigit === '3') return `${code.slice(0, 4)}00000${code.slice(4, 6)}${checkDigit}`;
   if (modeDigit === '4') return `${code.slice(0, 5)}00000${code.slice(5, 6)}${checkDigit}`;
   return `${code.slice(0, 6)}0000${modeDigit}${checkDigit}`;
