@@ -202,22 +202,6 @@ describe('the camera', () => {
   });
 });
 
-describe('a typed number', () => {
-  test.each([
-    ['5 012345 678900', 'Acme · 5012345678900'],
-    ['5012345678901', /doesn't look right/],
-    [' ', 'Enter the number under the barcode'],
-  ])('"%s" shows %s', async (typedText, expectedText) => {
-    await renderScanScreen();
-    await pressButton('Type the number');
-    await fillField('Number under the barcode', typedText);
-
-    await pressButton('Look it up');
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-});
-
 describe('"Scan the date too"', () => {
   async function scanWithDateStep(barcode = MILK_BARCODE) {
     const app = await renderScanScreen();

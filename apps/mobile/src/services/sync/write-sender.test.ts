@@ -5,9 +5,6 @@ import { buildErrorResponse } from '../../../testing/fake-transport';
 import { addItemManually, getCardNames, performCardAction } from '../../../testing/item-cards';
 import { advanceTime, pressButton, renderApp } from '../../../testing/render-app';
 
-
-
-
 const items = [buildItem({ name: 'Eggs' }), buildItem({ name: 'Milk' })];
 
 test('an item added offline shows at once', async () => {
@@ -85,8 +82,6 @@ test.each([
   expect(server.store.items).toHaveLength(3);
 });
 
-
-
 describe('a write that keeps failing on the server', () => {
   async function renderBlockedQueue() {
     const { server } = await renderApp({ items });
@@ -114,7 +109,3 @@ describe('a write that keeps failing on the server', () => {
     expect(server.store.items).toHaveLength(3);
   });
 });
-
-
-});
-
