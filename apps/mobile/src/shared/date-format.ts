@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { getCalendars } from 'expo-localization';
 import { countDaysBetween, type IsoDate } from './dates';
 import { deviceLocale } from './device-locale';
@@ -57,5 +58,5 @@ export function formatMonth(date: IsoDate): string {
 export function formatTime(date: Date): string {
   const isTwelveHourClock = getCalendars()[0].uses24hourClock === false;
   const utcFormat = isTwelveHourClock ? twelveHourFormat : twentyFourHourFormat;
-  return utcFormat.format(Date.UTC(1970, 0, 1, date.getHours(), date.getMinutes()));
+  return utcFormat.format(date.getTime() - date.getTimezoneOffset() * millisecondsInMinute);
 }

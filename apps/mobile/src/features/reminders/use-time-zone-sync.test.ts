@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { returnToForeground } from '../../../testing/app-events';
+import { RECOVERY_DURATION_MS, returnToForeground } from '../../../testing/app-events';
 import { buildProfile } from '../../../testing/factories';
 import { FakeServer } from '../../../testing/fake-server';
 import { buildErrorResponse } from '../../../testing/fake-transport';
@@ -30,7 +30,7 @@ test('a time zone that the server refuses is not sent in a loop', async () => {
   await settleApp();
   const requestCount = server.getRequests('PATCH /profile').length;
 
-  await advanceTime(RETRY_PERIOD_MS);
+  await advanceTime(RECOVERY_DURATION_MS);
 
   expect(server.getRequests('PATCH /profile')).toHaveLength(requestCount);
 });

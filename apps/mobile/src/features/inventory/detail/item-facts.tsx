@@ -12,13 +12,12 @@ import { useMembership } from '../../household/membership-context';
 import { LOCATIONS } from '../locations';
 import { formatQuantity } from '../quantity';
 
-export function ItemFacts({
-  item,
-  onConsumePortion,
-}: {
+interface ItemFactsProps {
   item: Item;
   onConsumePortion: () => void;
-}): ReactNode {
+}
+
+export function ItemFacts({ item, onConsumePortion }: ItemFactsProps): ReactNode {
   const { colors } = useTheme();
   const { currency } = useMembership().household;
   const { label: locationLabel, icon: LocationIcon } = LOCATIONS[item.location];

@@ -165,6 +165,7 @@ describe('category form', () => {
     await fillField('Days it usually keeps', '10');
 
     await pressButton('Save');
+    await advanceTime(RESPONSE_DELAY_MS);
 
     expect(getPatchBodies(server)).toEqual([{ name: 'Cheese', default_shelf_days: 10 }]);
   });
