@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { radius, sizes, type Tone } from '../shared/theme';
 import { Text } from './text';
 import { Tile } from './tile';
-import { radius, sizes, type Tone } from '../shared/theme';
 
 interface AvatarProps {
   name: string;

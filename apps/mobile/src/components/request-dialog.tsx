@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { ConfirmDialog } from './confirm-dialog';
 import { getErrorMessage } from '../services/api/error-messages';
 import { showToast } from '../services/toast-store';
+import { ConfirmDialog } from './confirm-dialog';
 
 interface RequestDialogProps {
   title: string;

@@ -5,9 +5,9 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { Notice } from './notice';
 import { ApiError } from '../services/api/api-error';
 import { getErrorMessage } from '../services/api/error-messages';
+import { Notice } from './notice';
 
 interface FormRequest {
   /** Validates the form and sends its request. Does nothing while one is in flight. */
