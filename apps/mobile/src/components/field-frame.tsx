@@ -82,6 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm + spacing.xxs,
     borderRadius: radius.control,
   },
 }));

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm + spacing.xxs,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -29,8 +29,9 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm, paddingTop: spacing.xs },
   titleRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
 });

@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     // The touch target overlaps the surrounding gaps, so that the label aligns with adjacent text.
     marginVertical: -spacing.md,
+    paddingVertical: spacing.md,
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',

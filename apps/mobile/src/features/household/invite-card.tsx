@@ -45,20 +45,20 @@ export function InviteCard(): ReactNode {
         {isOwner && <TextButton label="New code" onPress={() => setIsRegenerating(true)} />}
       </View>
       <View style={styles.row}>
-        <Text
-          variant="title"
-          // The spaces make a screen reader spell the code.
-          accessibilityLabel={`Invite code ${Array.from(household.invite_code).join(' ')}`}
-          selectable
-          style={[CODE_TEXT_STYLE, styles.growing]}
-        >
-          {formatInviteCode(household.invite_code)}
-        </Text>
-        <View style={styles.buttons}>
+        <View style={styles.code}>
+          <Text
+            variant="title"
+            // The spaces make a screen reader spell the code.
+            accessibilityLabel={`Invite code ${Array.from(household.invite_code).join(' ')}`}
+            selectable
+            style={CODE_TEXT_STYLE}
+          >
+            {formatInviteCode(household.invite_code)}
+          </Text>
           <IconButton icon={Copy} label="Copy invite code" onPress={copyCode} />
-          <View style={styles.growing}>
-            <Button label="Share" icon={Share} onPress={shareCode} />
-          </View>
+        </View>
+        <View style={styles.shareButton}>
+          <Button label="Share" icon={Share} onPress={shareCode} />
         </View>
       </View>
       {isRegenerating && (
@@ -84,6 +84,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  growing: { flexGrow: 1 },
-  buttons: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // No child has flexGrow: Yoga would measure this view at the full width, so Share would always wrap.
+  code: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  shareButton: { flexGrow: 1 },
 });

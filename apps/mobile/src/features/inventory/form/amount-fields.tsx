@@ -9,6 +9,7 @@ import { Text } from '../../../components/text';
 import type { Unit } from '../../../services/api/types';
 import { capitalizeText } from '../../../shared/text';
 import { sizes, spacing, useTheme } from '../../../shared/theme';
+import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
 import { UNITS } from '../quantity';
 import type { ItemFormControl } from './item-form-schema';
 import { QuantityField } from './quantity-field';
@@ -50,10 +51,11 @@ function UnitField({
 }
 
 export function AmountFields({ control }: { control: ItemFormControl }): ReactNode {
+  const isNarrow = useIsNarrowLayout();
   const { value: unit, onChange: setUnit } = useController({ control, name: 'unit' }).field;
   return (
-    <View style={styles.row}>
-      <View style={styles.quantity}>
+    <View style={isNarrow ? styles.column : styles.row}>
+      <View style={!isNarrow && styles.quantity}>
         <Controller
           control={control}
           name="quantity"
@@ -69,7 +71,7 @@ export function AmountFields({ control }: { control: ItemFormControl }): ReactNo
           )}
         />
       </View>
-      <View style={styles.unit}>
+      <View style={!isNarrow && styles.unit}>
         <UnitField value={unit} onChange={setUnit} />
       </View>
     </View>
@@ -77,6 +79,7 @@ export function AmountFields({ control }: { control: ItemFormControl }): ReactNo
 }
 
 const styles = StyleSheet.create({
+  column: { gap: spacing.md },
   row: { flexDirection: 'row', gap: spacing.sm },
   quantity: { flex: 1 },
   unit: { width: '36%' },

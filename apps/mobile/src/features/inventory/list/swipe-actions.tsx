@@ -11,6 +11,7 @@ import {
   useTheme,
   type Tone,
 } from '../../../shared/theme';
+import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
 import type { CardAction } from './item-card';
 
 export interface SwipeAction extends CardAction {
@@ -26,6 +27,7 @@ interface SwipeActionsProps {
 
 export function SwipeActions({ actions, isRevealed }: SwipeActionsProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   const width = actions.length * (sizes.swipeAction + spacing.xs);
   return (
     <View style={[styles.row, { width }]}>
@@ -40,6 +42,8 @@ export function SwipeActions({ actions, isRevealed }: SwipeActionsProps): ReactN
             <Text
               variant="tab"
               isCentered
+              // Scaled text can wrap to a third line, which fits only beside a stacked card.
+              allowFontScaling={isNarrow}
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
               style={{ color: colors.onPrimary }}
             >
