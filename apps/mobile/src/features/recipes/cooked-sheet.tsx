@@ -4,6 +4,7 @@ import { RowGroup } from '../../components/card';
 import { CheckRow } from '../../components/check-row';
 import { Sheet } from '../../components/sheet';
 import { Text } from '../../components/text';
+import type { SeedKey } from '../../services/api/types';
 import { toggleValue } from '../../shared/arrays';
 import { useToday } from '../../shared/use-today';
 import { useMembership } from '../household/membership-context';
@@ -14,18 +15,25 @@ import { formatQuantity } from '../inventory/quantity';
 import { describeDaysLeft, getDaysLeft } from '../inventory/urgency';
 import type { RecipeSuggestion } from './rank-recipes';
 
+/** One recipe rarely finishes the milk or the cheese. */
+const PRESELECTED_SEED_KEYS: SeedKey[] = ['meat', 'fish', 'produce'];
+
 interface CookedSheetProps {
   suggestion: RecipeSuggestion;
   onClose: () => void;
 }
 
-/** Asks which of a recipe's items were used up. Those of the selected foods start ticked. */
+/** Asks which of a recipe's items were used up. */
 export function CookedSheet({ suggestion, onClose }: CookedSheetProps): ReactNode {
   const membership = useMembership();
   const today = useToday();
   const { rows: activeItems } = useItems();
   const { selectedFoods, otherFoods } = suggestion;
-  const [checkedIds, setCheckedIds] = useState(selectedFoods.map(({ item }) => item.id));
+  const [checkedIds, setCheckedIds] = useState(
+    selectedFoods
+      .filter(({ food }) => PRESELECTED_SEED_KEYS.includes(food.seedKey))
+      .map(({ item }) => item.id),
+  );
   // Another member can change or close an item while the sheet is open.
   const items = [...selectedFoods, ...otherFoods].flatMap(
     ({ item }) => activeItems.find(({ id }) => id === item.id) ?? [],

@@ -4,6 +4,7 @@ import { findFood } from '../foods/find-food';
 import { type Food, getPlainName } from '../foods/food';
 import { sortByExpiry } from '../inventory/item-order';
 import { isExpired } from '../inventory/urgency';
+import finishedDishNames from './data/finished-dishes.json';
 
 /** A food that the household can cook with. */
 export interface StockedFood {
@@ -14,8 +15,9 @@ export interface StockedFood {
   item: Item;
 }
 
-/** Finished meals, which no recipe lists as an ingredient. */
-const MEAL_NAMES = ['Leftovers', 'Ready meal', 'Frozen meal', 'Sandwich', 'Sushi', 'Pizza'];
+function isIngredient({ name, food }: StockedFood): boolean {
+  return food.seedKey !== 'drinks' && !finishedDishNames.includes(name);
+}
 
 /** Returns the distinct foods among the unexpired items, most urgent first. */
 export function listStockedFoods(items: readonly Item[], today: IsoDate): StockedFood[] {
@@ -26,7 +28,7 @@ export function listStockedFoods(items: readonly Item[], today: IsoDate): Stocke
     const name = getPlainName(food);
     if (!stockedFoodsByName.has(name)) stockedFoodsByName.set(name, { name, food, item });
   }
-  return [...stockedFoodsByName.values()].filter(({ name }) => !MEAL_NAMES.includes(name));
+  return [...stockedFoodsByName.values()].filter(isIngredient);
 }
 
 /** Returns the stocked food that item is a variety of, whichever item of it expires first. */
