@@ -10,7 +10,6 @@ describe('describeStock', () => {
   test.each([
     [{ quantity: 6, daysLeft: 3 }, '6, 3 days left'],
     [{ quantity: 6, daysLeft: 0 }, '6, expires today'],
-    [{ quantity: 6, daysLeft: -1 }, '6, expired'],
     [{ quantity: 500, unit: 'g' as const }, '500 g'],
   ])('an item with %j reads "%s"', (fields, expectedText) => {
     expect(getNote('egg', { name: 'Eggs', ...fields })).toBe(`Already at home: ${expectedText}`);
@@ -37,6 +36,10 @@ describe('describeStock', () => {
 
   test('a food outside the dictionary matches by its name', () => {
     expect(getNote('zorbles', { name: 'Zorbles' })).toBe('Already at home: 1');
+  });
+
+  test('an expired item does not count as being at home', () => {
+    expect(getNote('egg', { name: 'Eggs', daysLeft: -1 })).toBe("What's at home has expired");
   });
 
   test('an unexpired item takes precedence over an expired one', () => {

@@ -61,9 +61,9 @@ export function describeStock(
   today: IsoDate,
 ): string | undefined {
   const matchingItems = findItemsInStock(stock, entry);
-  const unexpiredItems = matchingItems.filter((item) => !isExpired(item, today));
-  const items = sortByExpiry(unexpiredItems.length > 0 ? unexpiredItems : matchingItems);
-  if (items.length === 0) return undefined;
+  if (matchingItems.length === 0) return undefined;
+  const items = sortByExpiry(matchingItems.filter((item) => !isExpired(item, today)));
+  if (items.length === 0) return "What's at home has expired";
 
   const parts = items.slice(0, MAX_DESCRIBED_ITEMS).map((item) => describeItem(item, entry, today));
   if (items.length > parts.length) parts.push(`${items.length - parts.length} more`);

@@ -1,5 +1,6 @@
 import type { ShoppingEntry } from '../../../services/api/types';
 import { capitalizeText } from '../../../shared/text';
+import { findFood } from '../../foods/find-food';
 import { formatAmount, parseAmount, type Amount } from './amount';
 import { NUMBERED_NAMES } from './numbered-names';
 
@@ -9,6 +10,8 @@ const AMOUNT_WORD_COUNTS = [4, 3, 2, 1];
 const ENCLOSING_BRACKETS_PATTERN = /^\((.*)\)$/;
 /** What joined a name to its amount: "of" in "2 kg of rice", the comma in "rice, 2 kg". */
 const CONNECTORS_PATTERN = /^of |[\s,:–—-]+$/gi;
+
+const TIN_UNITS = ['tin', 'can'];
 
 export type EntryValues = Pick<ShoppingEntry, 'name' | 'quantity'>;
 
@@ -38,6 +41,13 @@ function isBarePackage({ name, amount }: Split): boolean {
   return name === '' && amount?.unit.inventoryUnit === 'pcs' && amount.unit.plural !== undefined;
 }
 
+/** Without its unit, "3 tins of tomatoes" would name the fresh food. */
+function getProductName({ name, amount }: Split): string {
+  const tinnedName = `tinned ${name}`;
+  const isTinned = amount !== null && TIN_UNITS.includes(amount.unit.singular);
+  return isTinned && findFood(tinnedName)?.seedKey !== findFood(name)?.seedKey ? tinnedName : name;
+}
+
 /** Splits "2 kg rice" or "eggs x12" into a name and a quantity. An amount alone gives an empty name. */
 export function parseEntryText(typedText: string): EntryValues {
   const text = typedText.trim().split(/\s+/).join(' ');
@@ -49,7 +59,7 @@ export function parseEntryText(typedText: string): EntryValues {
       numberedPhrases.every((phrase) => candidate.name.includes(phrase)),
   );
   return {
-    name: capitalizeText(split?.name ?? text),
+    name: capitalizeText(split ? getProductName(split) : text),
     quantity: split?.amount ? formatAmount(split.amount) : null,
   };
 }
