@@ -12,6 +12,7 @@ import { IconCircle } from '../../components/icon-circle';
 import { ListRow } from '../../components/list-row';
 import { useInsightsSummary } from '../insights/insights-queries';
 import { describeDigestSchedule } from '../reminders/digest-time';
+import { useNotificationPermission } from '../reminders/permission-queries';
 import { useMembership } from './membership-context';
 
 interface SettingsRowProps {
@@ -32,11 +33,19 @@ function SettingsRow({ icon, href, ...rowProps }: SettingsRowProps): ReactNode {
 }
 
 export function SettingsRows(): ReactNode {
-  const digestSchedule = describeDigestSchedule(useMembership().profile);
+  const { profile } = useMembership();
+  const permission = useNotificationPermission();
+  const digestSchedule =
+    permission === 'granted' ? describeDigestSchedule(profile) : 'Off on this phone';
   const insightsSummary = useInsightsSummary();
   return (
     <RowGroup>
-      <SettingsRow title="Reminders" icon={Bell} href="/reminders" value={digestSchedule} />
+      <SettingsRow
+        title="Reminders"
+        icon={Bell}
+        href="/reminders"
+        value={permission && digestSchedule}
+      />
       <SettingsRow title="Insights" icon={ChartColumn} href="/insights" value={insightsSummary} />
       <SettingsRow title="History" icon={RotateCcwClock} href="/history" />
       <SettingsRow title="Export" icon={FileDown} href="/export" />
