@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { AdaptersProvider } from '../src/adapters/adapters-context';
@@ -95,6 +95,11 @@ export async function renderApp({ url = '/', isSignedIn = true, ...options }: Re
 
 export async function pressControl(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
+  await settleApp();
+}
+
+export async function pressInSheet(role: string, name: string) {
+  fireEvent.press(within(screen.getByTestId('sheet')).getByRole(role, { name }));
   await settleApp();
 }
 

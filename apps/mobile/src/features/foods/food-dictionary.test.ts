@@ -16,6 +16,7 @@ const foodSchema = z.strictObject({
   role: z.enum(['flavour', 'topping', 'ingredient', 'protein', 'product']),
   seedKey: z.enum(Object.keys(SEED_CATEGORY_NAMES)),
   location: z.enum(['fridge', 'freezer', 'pantry']),
+  openedLocation: z.literal('fridge').optional(),
   illustration: z.enum(Object.keys(ILLUSTRATION_ICONS)),
   shelfDays: z.strictObject({
     fridge: dayCountSchema,

@@ -9,7 +9,7 @@ interface FoodForm {
   pattern: RegExp;
   /** The categories whose foods are sold in this form. "Cola, 6 cans" stays a drink. */
   sourceSeedKeys: SeedKey[];
-  getStorage: (food: Food) => Pick<Food, 'seedKey' | 'location' | 'shelfDays'>;
+  getStorage: (food: Food) => Pick<Food, 'seedKey' | 'location' | 'openedLocation' | 'shelfDays'>;
 }
 
 /** Cooked food keeps for days, whatever it kept for in its packet. */
@@ -49,6 +49,7 @@ const FOOD_FORMS: FoodForm[] = [
     getStorage: () => ({
       seedKey: 'canned',
       location: 'pantry',
+      openedLocation: 'fridge',
       shelfDays: { pantry: 365, opened: 3 },
     }),
   },

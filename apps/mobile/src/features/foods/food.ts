@@ -22,6 +22,8 @@ export interface Food {
   role: FoodRole;
   seedKey: SeedKey;
   location: StorageLocation;
+  /** Where an opened pack goes, if not back to `location`. */
+  openedLocation?: StorageLocation;
   illustration: IllustrationName;
   /** Days from purchase, or from opening for `opened`. An unsuitable location has no entry. */
   shelfDays: Partial<Record<StorageLocation | 'opened', number>>;

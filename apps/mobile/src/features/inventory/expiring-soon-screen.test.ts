@@ -103,3 +103,15 @@ describe('selection', () => {
     expect(store.items.filter(({ location }) => location === 'freezer')).toHaveLength(2);
   });
 });
+
+test('"Select" on the Expired heading leaves food that is in date', async () => {
+  await renderApp({
+    url: '/expiring',
+    items: [...items, buildItem({ name: 'Ham', daysLeft: -1 })],
+  });
+  await pressButton('Select Expired');
+
+  await pressButton('Thrown away');
+
+  expect(getCardNames()).toEqual(['Milk']);
+});

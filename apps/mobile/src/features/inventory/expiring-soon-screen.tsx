@@ -7,33 +7,25 @@ import { Card } from '../../components/card';
 import { EmptyState } from '../../components/empty-state';
 import { TabHeader } from '../../components/headers';
 import { Text } from '../../components/text';
-import type { Item } from '../../services/api/types';
 import { capitalizeText, formatCount, formatList } from '../../shared/text';
 import { spacing } from '../../shared/theme';
 import { useIsNarrowLayout } from '../../shared/use-is-narrow-layout';
 import { useToday } from '../../shared/use-today';
-import { findFood } from '../foods/find-food';
-import { getPlainName } from '../foods/food';
+import { listStockedFoods, type StockedFood } from '../recipes/stocked-foods';
 import { ItemIllustration } from './item-illustration';
 import { groupByExpiry } from './item-order';
 import { useExpiringItems } from './item-queries';
 import { ItemListScreen } from './list/item-list-screen';
-import { isExpired } from './urgency';
 
-const MAX_NAMED_ITEMS = 3;
-
-function getShortName(item: Item): string {
-  const food = findFood(item.name);
-  return food ? getPlainName(food).toLowerCase() : item.name;
-}
+const MAX_NAMED_FOODS = 3;
 
 function FindRecipesButton(): ReactNode {
   return <Button label="Find recipes" icon={ChefHat} onPress={() => router.navigate('/recipes')} />;
 }
 
-function CookTonightCard({ items }: { items: Item[] }): ReactNode {
+function CookTonightCard({ foods }: { foods: StockedFood[] }): ReactNode {
   const isNarrow = useIsNarrowLayout();
-  const names = formatList([...new Set(items.map(getShortName))]);
+  const names = formatList(foods.map(({ name }) => name.toLowerCase()));
   return (
     <Card tone="brand">
       <View style={styles.summary}>
@@ -43,7 +35,7 @@ function CookTonightCard({ items }: { items: Item[] }): ReactNode {
             {capitalizeText(names) || 'With what is still in date'}
           </Text>
         </View>
-        {!isNarrow && items.map((item) => <ItemIllustration key={item.id} item={item} />)}
+        {!isNarrow && foods.map(({ item }) => <ItemIllustration key={item.id} item={item} />)}
       </View>
       <FindRecipesButton />
     </Card>
@@ -54,15 +46,17 @@ export function ExpiringSoonScreen(): ReactNode {
   const list = useExpiringItems();
   const today = useToday();
   const sections = useMemo(() => groupByExpiry(list.rows, today), [list.rows, today]);
-  const itemsToCook = list.rows.filter((item) => !isExpired(item, today)).slice(0, MAX_NAMED_ITEMS);
+  const foodsToCook = listStockedFoods(list.rows, today).slice(0, MAX_NAMED_FOODS);
   const subtitle = `${formatCount(list.rows.length, 'item')} to use first`;
 
   return (
     <ItemListScreen
       list={list}
       sections={sections}
-      header={<TabHeader title="Expiring Soon" subtitle={list.isLoaded ? subtitle : undefined} />}
-      listHeader={list.rows.length > 0 && <CookTonightCard items={itemsToCook} />}
+      header={
+        <TabHeader title="Expiring Soon" subtitle={list.rows.length > 0 ? subtitle : undefined} />
+      }
+      listHeader={list.rows.length > 0 && <CookTonightCard foods={foodsToCook} />}
       emptyState={
         <EmptyState
           mood="sleeping"

@@ -1,13 +1,15 @@
 import { screen } from '@testing-library/react-native';
+import { returnToForeground } from '../../../testing/app-events';
 import { buildItem } from '../../../testing/factories';
 import { FakeServer } from '../../../testing/fake-server';
 import { buildErrorResponse } from '../../../testing/fake-transport';
-import { getCardNames } from '../../../testing/item-cards';
+import { getCardNames, performCardAction } from '../../../testing/item-cards';
 import {
   advanceTime,
   fillField,
   pressButton,
   pressControl,
+  pressInSheet,
   renderApp,
 } from '../../../testing/render-app';
 
@@ -100,4 +102,24 @@ test('Retry loads the list after a failed first load', async () => {
   await pressButton('Retry');
 
   expect(getCardNames()).toHaveLength(items.length);
+});
+
+test('moving a selected item out of the freezer shortens its date', async () => {
+  const mince = buildItem({ name: 'Beef mince', location: 'freezer', daysLeft: 90 });
+  await renderApp({ items: [mince] });
+  await performCardAction('Beef mince', 'Select');
+  await pressButton('Move');
+
+  await pressInSheet('radio', 'Fridge');
+
+  expect(screen.getByLabelText('Beef mince, 1 piece, fridge, 1 day left')).toBeOnTheScreen();
+});
+
+test('"Today" becomes "Expired" after a night in the background', async () => {
+  await renderApp({ items });
+  jest.setSystemTime(new Date('2027-01-09T07:00:00Z'));
+
+  await returnToForeground();
+
+  expect(screen.getByLabelText('Salmon, 1 piece, fridge, expired')).toBeOnTheScreen();
 });

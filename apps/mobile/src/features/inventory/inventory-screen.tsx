@@ -96,7 +96,7 @@ export function InventoryScreen(): ReactNode {
       listHeader={
         hasItems && (
           <>
-            <NextStepCard />
+            {sections.some(({ items }) => items.length > 0) && <NextStepCard />}
             <InventoryFilters />
           </>
         )

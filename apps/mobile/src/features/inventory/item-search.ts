@@ -1,6 +1,7 @@
 import type { Item, StorageLocation } from '../../services/api/types';
 import { memoizeByObject } from '../../shared/memoize';
 import { foldText } from '../../shared/text';
+import { tokenizeText } from '../foods/tokenize';
 
 export interface ItemFilter {
   /** Null selects every location. */
@@ -16,20 +17,28 @@ export const getFoldedTexts = memoizeByObject(({ name, brand }: Item) => ({
   brand: foldText(brand ?? ''),
 }));
 
-function containsWord(item: Item, foldedWord: string): boolean {
-  const { name, brand } = getFoldedTexts(item);
-  return name.includes(foldedWord) || brand.includes(foldedWord);
+/** Tokens make "strawberry" find Strawberries, and "yogurt" find Yoghurt. */
+const getNameTokens = memoizeByObject(({ name }: Item) => tokenizeText(name));
+
+function createWordMatcher(foldedWord: string): (item: Item) => boolean {
+  const token = tokenizeText(foldedWord).join(' ');
+  return (item) => {
+    const { name, brand } = getFoldedTexts(item);
+    return (
+      name.includes(foldedWord) || brand.includes(foldedWord) || getNameTokens(item).includes(token)
+    );
+  };
 }
 
 export function filterItems(
   items: readonly Item[],
   { location, categoryIds, searchText }: ItemFilter,
 ): Item[] {
-  const searchWords = foldText(searchText).split(/\s+/).filter(Boolean);
+  const wordMatchers = foldText(searchText).split(/\s+/).filter(Boolean).map(createWordMatcher);
   return items.filter(
     (item) =>
       (location === null || item.location === location) &&
       (categoryIds.length === 0 || categoryIds.includes(item.category_id)) &&
-      searchWords.every((word) => containsWord(item, word)),
+      wordMatchers.every((matchesWord) => matchesWord(item)),
   );
 }

@@ -108,19 +108,33 @@ export function addItems(scope: SyncScope, drafts: ItemDraft[]): Item[] {
   return writes.flatMap((write) => write.inserts ?? []);
 }
 
-export function updateItems(scope: SyncScope, items: Item[], changes: ItemChanges): Undo {
-  const updates = items.map((item) => ({ item, updatedAt: getNextTimestamp(item.updated_at) }));
+export function updateEachItem(
+  scope: SyncScope,
+  items: Item[],
+  getChanges: (item: Item) => ItemChanges,
+): Undo {
+  const updates = items.map((item) => ({
+    item,
+    changes: getChanges(item),
+    updatedAt: getNextTimestamp(item.updated_at),
+  }));
   enqueueWrites(
     scope,
-    updates.map(({ item, updatedAt }) => buildUpdateWrite(scope, item, changes, updatedAt)),
+    updates.map(({ item, changes, updatedAt }) =>
+      buildUpdateWrite(scope, item, changes, updatedAt),
+    ),
   );
 
   return () => {
-    const undoWrites = updates.map(({ item, updatedAt }) =>
+    const undoWrites = updates.map(({ item, changes, updatedAt }) =>
       buildUpdateWrite(scope, item, getPreviousValues(item, changes), getNextTimestamp(updatedAt)),
     );
     enqueueWrites(scope, undoWrites);
   };
+}
+
+export function updateItems(scope: SyncScope, items: Item[], changes: ItemChanges): Undo {
+  return updateEachItem(scope, items, () => changes);
 }
 
 export function deleteItem(scope: SyncScope, item: Item): void {

@@ -56,3 +56,22 @@ test('a food of a deleted category goes to Other', () => {
 
   expect(details.category_id).toBe('other');
 });
+
+test('a tinned food filed under Fish keeps as fresh fish does', () => {
+  const details = suggestItemDetails({ name: 'Tuna', category_id: 'fish' }, context);
+
+  expect(details).toMatchObject({ location: 'fridge', expiry_date: '2027-01-10' });
+});
+
+test.each([
+  ['Chicken soup', '2027-01-11'],
+  ['Basmati rice', '2027-01-09'],
+])('%s in the fridge does not get its pantry date', (name, expectedDate) => {
+  expect(suggestItemDetails({ name, location: 'fridge' }, context).expiry_date).toBe(expectedDate);
+});
+
+test('a tin that is added as opened goes in the fridge', () => {
+  expect(suggestItemDetails({ name: 'Baked beans', opened: true }, context).location).toBe(
+    'fridge',
+  );
+});

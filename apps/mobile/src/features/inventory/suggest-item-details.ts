@@ -31,10 +31,11 @@ export interface SuggestionContext {
   today: IsoDate;
 }
 
-/** The dictionary's figures are for the fresh food, so they do not fit its tinned form. */
-function findFoodInCategory(name: string, category: Category): Food | undefined {
+/** "Tuna" filed under Fish is not the dictionary's tin, nor "Peaches" under Canned its fresh fruit. */
+function findFoodInCategory(name: string, { seed_key: seedKey }: Category): Food | undefined {
   const food = findFood(name);
-  return category.seed_key === 'canned' && food?.seedKey !== 'canned' ? undefined : food;
+  if (seedKey === null || seedKey === 'other') return food;
+  return (seedKey === 'canned') === (food?.seedKey === 'canned') ? food : undefined;
 }
 
 function suggestLocation(
@@ -61,7 +62,8 @@ export function suggestItemDetails(
     ? getCategoryById(categories, categoryId)
     : getCategoryBySeedKey(categories, inferSeedKey(known.name));
   const food = findFoodInCategory(known.name, category);
-  const location = known.location ?? suggestLocation(food, category, earlierItem);
+  const openedLocation = known.opened ? food?.openedLocation : undefined;
+  const location = known.location ?? openedLocation ?? suggestLocation(food, category, earlierItem);
   const shelfDays = getShelfDays({ food, category, location, isOpened: known.opened ?? false });
 
   return {

@@ -4,7 +4,7 @@ import type { Item } from '../../../services/api/types';
 import type { IsoDate } from '../../../shared/dates';
 import { formatCount } from '../../../shared/text';
 import { findFood } from '../../foods/find-food';
-import { canFreeze } from './storage-actions';
+import { canFreeze } from '../storage-actions';
 
 const DAYS_PER_MONTH = 30;
 

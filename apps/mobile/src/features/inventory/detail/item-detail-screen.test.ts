@@ -1,9 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildItem } from '../../../../testing/factories';
 import {
   fillField,
   pressButton,
   pressControl,
+  pressInSheet,
   renderApp,
   settleApp,
 } from '../../../../testing/render-app';
@@ -16,9 +17,8 @@ function renderMilk() {
 
 async function consumeAmount(amountLeft: string, amount: string) {
   await pressButton('Use some');
-  await fillField(`How much of the ${amountLeft}?`, amount);
-  fireEvent.press(within(screen.getByTestId('sheet')).getByRole('button', { name: 'Used' }));
-  await settleApp();
+  await fillField(`How much? You have ${amountLeft}`, amount);
+  await pressInSheet('button', 'Used');
 }
 
 test('the screen names who added the item', async () => {

@@ -14,6 +14,7 @@ import { CloseButtons } from '../close-buttons';
 import { CLOSED_STATUS_LABELS, type ClosedStatus } from '../close-items';
 import { updateItemPortion } from '../item-writes';
 import { MissingItemScreen } from '../missing-item-screen';
+import type { StorageAction } from '../storage-actions';
 import { getDaysLeft, getUrgency, isExpiringSoon } from '../urgency';
 import { useActiveItem } from '../use-active-item';
 import { ConsumeSheet } from './consume-sheet';
@@ -24,7 +25,6 @@ import { ItemSummary } from './item-summary';
 import { ItemTimeline } from './item-timeline';
 import { describePortion } from './portions';
 import { StorageActionSheet } from './storage-action-sheet';
-import type { StorageAction } from './storage-actions';
 
 export function ItemDetailScreen({ itemId }: { itemId: string }): ReactNode {
   const membership = useMembership();

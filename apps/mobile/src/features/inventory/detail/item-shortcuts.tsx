@@ -13,9 +13,9 @@ import { createThemedStyles, radius, sizes, spacing } from '../../../shared/them
 import { useIsNarrowLayout } from '../../../shared/use-is-narrow-layout';
 import { useMembership } from '../../household/membership-context';
 import { addToShoppingList } from '../../shopping/add-to-shopping-list';
+import { listStorageActions, type StorageAction } from '../storage-actions';
 import { isExpired } from '../urgency';
 import { STORAGE_ACTION_TEXTS } from './storage-action-texts';
-import { listStorageActions, type StorageAction } from './storage-actions';
 
 interface ShortcutProps {
   title: string;

@@ -37,7 +37,7 @@ export function PortionField({ item, initialQuantity, onChange }: PortionFieldPr
   return (
     <>
       <QuantityField
-        label={`How much of the ${formatQuantity(item.quantity, item.unit)}?`}
+        label={`How much? You have ${formatQuantity(item.quantity, item.unit)}`}
         unit={item.unit}
         maxQuantity={item.quantity}
         value={text}

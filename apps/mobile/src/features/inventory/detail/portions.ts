@@ -1,5 +1,6 @@
 import type { Item } from '../../../services/api/types';
 import { roundQuantity } from '../../../shared/rounding';
+import { findFood } from '../../foods/find-food';
 import { formatQuantity } from '../quantity';
 
 export function getHalfQuantity(item: Item): number {
@@ -10,9 +11,16 @@ export function hasMultiplePieces(item: Item): boolean {
   return item.unit === 'pcs' && item.quantity > 1;
 }
 
-/** Returns "Milk" for the whole item and "0.5 L of Milk" for a part. */
+/** Tins and bottles are opened one at a time, whereas a box of six eggs is opened whole. */
+export function getOpeningQuantity(item: Item): number {
+  const isPackedSingly =
+    hasMultiplePieces(item) && findFood(item.name)?.openedLocation !== undefined;
+  return isPackedSingly ? 1 : item.quantity;
+}
+
+/** Returns "Milk" for the whole item and "Milk (0.5 L)" for a part. */
 export function describePortion(item: Item, quantity: number): string {
   return quantity >= item.quantity
     ? item.name
-    : `${formatQuantity(quantity, item.unit)} of ${item.name}`;
+    : `${item.name} (${formatQuantity(quantity, item.unit)})`;
 }

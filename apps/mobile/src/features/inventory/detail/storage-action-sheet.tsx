@@ -9,10 +9,10 @@ import { useMembership } from '../../household/membership-context';
 import { ExpiryField } from '../form/expiry-field';
 import { LocationField } from '../form/location-field';
 import { updateItemPortion } from '../item-writes';
+import { proposeChanges, type StorageAction } from '../storage-actions';
 import { PortionField } from './portion-field';
-import { describePortion } from './portions';
+import { describePortion, getOpeningQuantity } from './portions';
 import { STORAGE_ACTION_TEXTS } from './storage-action-texts';
-import { proposeChanges, type StorageAction } from './storage-actions';
 
 interface StorageActionSheetProps {
   item: Item;
@@ -24,7 +24,8 @@ export function StorageActionSheet({ item, action, onClose }: StorageActionSheet
   const membership = useMembership();
   const proposedChanges = proposeChanges(action, item, useToday());
   const [changes, setChanges] = useState(proposedChanges);
-  const [quantity, setQuantity] = useState<number | undefined>(item.quantity);
+  const initialQuantity = action === 'open' ? getOpeningQuantity(item) : item.quantity;
+  const [quantity, setQuantity] = useState<number | undefined>(initialQuantity);
   const { icon, title, confirmLabel, pastParticiple } = STORAGE_ACTION_TEXTS[action];
   const isDateSuggested =
     changes.expiry_date === proposedChanges.expiry_date && changes.expiry_date !== item.expiry_date;
@@ -38,7 +39,7 @@ export function StorageActionSheet({ item, action, onClose }: StorageActionSheet
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <PortionField item={item} initialQuantity={item.quantity} onChange={setQuantity} />
+      <PortionField item={item} initialQuantity={initialQuantity} onChange={setQuantity} />
       {action !== 'freeze' && (
         <LocationField
           value={changes.location}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Droplets from 'lucide-react-native/icons/droplets';
 import PackageOpen from 'lucide-react-native/icons/package-open';
 import Snowflake from 'lucide-react-native/icons/snowflake';
-import type { StorageAction } from './storage-actions';
+import type { StorageAction } from '../storage-actions';
 
 interface StorageActionTexts {
   icon: LucideIcon;

@@ -107,3 +107,12 @@ test.each([
 
   expect(getPathname()).toBe(expectedPathname);
 });
+
+test('a suggestion takes over the amount that was typed with the name', async () => {
+  const { server } = await renderFormWithName('500g straw');
+  await pressControl('checkbox', 'Strawberries, 500 g');
+
+  await pressButton('Save');
+
+  expect(server.store.items).toMatchObject([{ name: 'Strawberries', quantity: 500, unit: 'g' }]);
+});

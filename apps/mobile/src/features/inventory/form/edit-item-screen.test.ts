@@ -1,5 +1,11 @@
 import { buildItem } from '../../../../testing/factories';
-import { fillField, pressButton, renderApp, settleApp } from '../../../../testing/render-app';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+  renderApp,
+  settleApp,
+} from '../../../../testing/render-app';
 
 const milk = buildItem({ name: 'Milk', daysLeft: 2, price: 1.65 });
 
@@ -56,4 +62,14 @@ test('deleting returns to Inventory without a second question', async () => {
   await pressButton('Delete item');
 
   expect(getPathname()).toBe('/');
+});
+
+test('taking an item out of the freezer offers a thawed date', async () => {
+  const { server } = await renderEditedName(buildItem({ location: 'freezer', daysLeft: 60 }));
+  await pressControl('radio', 'Fridge');
+  await pressButton('Use that date');
+
+  await pressButton('Save');
+
+  expect(server.store.items).toMatchObject([{ expiry_date: '2027-01-10' }]);
 });

@@ -34,6 +34,7 @@ function EditItemForm({ item, onDelete }: { item: Item; onDelete: () => void }):
         <IconButton icon={Trash} label="Delete" onPress={() => setIsConfirmingDelete(true)} />
       }
       prefill={initialItem}
+      savedItem={initialItem}
       canLeaveUnsaved={isConfirmingDelete}
       onSave={saveItem}
     >

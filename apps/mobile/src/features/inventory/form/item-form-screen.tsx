@@ -9,7 +9,9 @@ import { Screen } from '../../../components/screen';
 import { SwitchRow } from '../../../components/switch-row';
 import { TextButton } from '../../../components/text-button';
 import { useDiscardGuard } from '../../../components/use-discard-guard';
+import type { Item } from '../../../services/api/types';
 import type { IsoDate } from '../../../shared/dates';
+import { formatDecimalInput } from '../../../shared/number-format';
 import { sizes } from '../../../shared/theme';
 import { ScanDateButton } from '../../scanner/scan-date-button';
 import { ItemIllustration } from '../item-illustration';
@@ -18,10 +20,11 @@ import { suggestItemDetails } from '../suggest-item-details';
 import { useSuggestionContext } from '../use-suggestion-context';
 import { AmountFields } from './amount-fields';
 import { CategoryRow } from './category-row';
+import { DateProposal } from './date-proposal';
 import { ExpiryField } from './expiry-field';
 import { itemFormSchema, toFormInput } from './item-form-schema';
 import { LocationField } from './location-field';
-import { NameField } from './name-field';
+import { NameField, type NameSuggestion } from './name-field';
 import { OptionalFields } from './optional-fields';
 
 const USER_INPUT_OPTIONS = { shouldDirty: true, shouldValidate: true };
@@ -32,6 +35,8 @@ interface ItemFormScreenProps {
   headerAction?: ReactNode;
   /** Read once. Its values count as set by the user, and the others are suggested from the name. */
   prefill: Partial<ItemDraft>;
+  /** The item that the form edits, if it is not a new one. */
+  savedItem?: Item;
   /** Disables the discard dialog, for a caller that shows its own confirmation. */
   canLeaveUnsaved?: boolean;
   saveLabel?: string;
@@ -50,6 +55,7 @@ export function ItemFormScreen({
   exit = 'close',
   headerAction,
   prefill,
+  savedItem,
   canLeaveUnsaved = false,
   saveLabel = 'Save',
   onSave,
@@ -82,6 +88,13 @@ export function ItemFormScreen({
     setValue('expiry', { date }, USER_INPUT_OPTIONS);
   }
 
+  function selectSuggestion({ name: suggestedName, amount }: NameSuggestion): void {
+    setValue('name', suggestedName, USER_INPUT_OPTIONS);
+    if (!amount) return;
+    setValue('quantity', formatDecimalInput(amount.quantity), USER_INPUT_OPTIONS);
+    setValue('unit', amount.unit, USER_INPUT_OPTIONS);
+  }
+
   const skipButton = onSkip && <TextButton label="Skip" onPress={() => confirmDiscard(onSkip)} />;
   const header = <StackHeader title={title} exit={exit} action={skipButton ?? headerAction} />;
   const footer = (
@@ -107,7 +120,7 @@ export function ItemFormScreen({
           <ItemIllustration item={{ ...prefill, ...details, name }} size={sizes.icon} />
         }
         earlierItems={suggestionContext.earlierItems}
-        onSelectSuggestion={(value) => setValue('name', value, USER_INPUT_OPTIONS)}
+        onSelectSuggestion={selectSuggestion}
       />
       <ExpiryField
         value={details.expiry_date}
@@ -119,6 +132,13 @@ export function ItemFormScreen({
         value={details.location}
         onChange={(value) => setValue('location', value, USER_INPUT_OPTIONS)}
       />
+      {savedItem && (
+        <DateProposal
+          savedItem={savedItem}
+          values={{ ...details, opened }}
+          onAccept={setExpiryDate}
+        />
+      )}
       <AmountFields control={control} />
       <RowGroup>
         <CategoryRow

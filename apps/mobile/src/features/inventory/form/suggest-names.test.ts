@@ -15,3 +15,9 @@ test('a name is suggested once, whatever its case', () => {
 
   expect(names.filter((name) => name.toLowerCase() === 'milk')).toHaveLength(1);
 });
+
+test('an empty query suggests what ran out, not what is at home', () => {
+  const items = [buildItem({ name: 'Kimchi' }), buildItem({ name: 'Tofu', status: 'used' })];
+
+  expect(suggestNames('', items).slice(0, 2)).toEqual(['Tofu', 'Milk']);
+});

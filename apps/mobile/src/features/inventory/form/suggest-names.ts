@@ -13,6 +13,8 @@ export function suggestNames(query: string, earlierItems: readonly Item[]): stri
 
   for (const item of earlierItems) {
     if (namesByFoldedName.size === MAX_HOUSEHOLD_NAMES) break;
+    // Before any typing, what is still at home is the least likely purchase.
+    if (query === '' && item.status === 'active') continue;
     const foldedName = getFoldedTexts(item).name;
     if (` ${foldedName}`.includes(wordPrefix)) namesByFoldedName.set(foldedName, item.name);
   }

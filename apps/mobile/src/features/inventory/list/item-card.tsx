@@ -63,9 +63,8 @@ export function ItemCard({
   return (
     <RectButton
       accessible
-      accessibilityRole={isSelected === undefined ? 'button' : 'checkbox'}
-      aria-checked={isSelected}
-      accessibilityState={{ checked: isSelected }}
+      accessibilityRole="button"
+      accessibilityState={{ selected: isSelected }}
       accessibilityLabel={accessibilityLabelParts.join(', ')}
       accessibilityActions={accessibilityActions.map(({ label }) => ({ name: label, label }))}
       onAccessibilityAction={({ nativeEvent }) =>

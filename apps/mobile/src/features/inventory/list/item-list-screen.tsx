@@ -33,6 +33,7 @@ export function ItemListScreen({
     [],
   );
   const clearSelection = useCallback(() => setSelectedIds([]), []);
+  const selectItems = (items: Item[]): void => setSelectedIds(items.map((item) => item.id));
 
   if (!list.isLoaded) {
     return (
@@ -54,7 +55,7 @@ export function ItemListScreen({
   const selectionHeader = (
     <SelectionHeader
       selectedCount={selectedItems.length}
-      onSelectAll={() => setSelectedIds(visibleItems.map((item) => item.id))}
+      onSelectAll={() => selectItems(visibleItems)}
       onExit={clearSelection}
     />
   );
@@ -70,6 +71,7 @@ export function ItemListScreen({
         sections={sections}
         selectedIds={isSelecting ? selectedIdSet : undefined}
         onToggleSelection={toggleSelection}
+        onSelectItems={selectItems}
         header={listHeader}
         emptyState={emptyState}
       />

@@ -2,7 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/text';
+import { Section } from '../../../components/section';
+import { TextButton } from '../../../components/text-button';
 import { useRefreshControl } from '../../../components/use-refresh-control';
 import { useRowAnimation } from '../../../components/use-row-animation';
 import type { Item } from '../../../services/api/types';
@@ -11,12 +12,12 @@ import { useToday } from '../../../shared/use-today';
 import type { ItemSection } from '../item-order';
 import { ItemRow } from './item-row';
 
-/** A string is the title of the section that follows it. */
-type Row = Item | string;
+/** A section stands for its own heading. */
+type Row = Item | Required<ItemSection>;
 
 function flattenSections(sections: readonly ItemSection[]): Row[] {
-  return sections.flatMap(({ title, items }) =>
-    title && items.length > 0 ? [title, ...items] : items,
+  return sections.flatMap(({ title, items }): Row[] =>
+    title && items.length > 0 ? [{ title, items }, ...items] : items,
   );
 }
 
@@ -25,6 +26,7 @@ interface ItemListProps {
   /** Undefined outside selection mode. */
   selectedIds: ReadonlySet<string> | undefined;
   onToggleSelection: (itemId: string) => void;
+  onSelectItems: (items: Item[]) => void;
   header: ReactNode;
   emptyState: ReactNode;
 }
@@ -33,6 +35,7 @@ export function ItemList({
   sections,
   selectedIds,
   onToggleSelection,
+  onSelectItems,
   header,
   emptyState,
 }: ItemListProps): ReactNode {
@@ -47,13 +50,24 @@ export function ItemList({
     <FlashList
       ref={listRef}
       data={rows}
-      keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
-      getItemType={(row) => typeof row}
+      keyExtractor={(row) => ('title' in row ? row.title : row.id)}
+      getItemType={(row) => ('title' in row ? 'heading' : 'item')}
       renderItem={({ item: row }) =>
-        typeof row === 'string' ? (
-          <Text role="heading" variant="label" color="muted" style={styles.sectionTitle}>
-            {row}
-          </Text>
+        'title' in row ? (
+          <View style={styles.sectionHeading}>
+            <Section
+              title={row.title}
+              action={
+                row.items.length > 1 && (
+                  <TextButton
+                    label="Select"
+                    accessibilityLabel={`Select ${row.title}`}
+                    onPress={() => onSelectItems(row.items)}
+                  />
+                )
+              }
+            />
+          </View>
         ) : (
           <ItemRow
             item={row}
@@ -78,5 +92,5 @@ export function ItemList({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: sizes.floatingButton + spacing.xl },
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  sectionTitle: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  sectionHeading: { paddingBottom: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { memo, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useAdapters } from '../../../adapters/adapters-context';
@@ -48,6 +48,16 @@ function useSwipeActions(item: Item, onAction: () => void): SwipeAction[] {
   }));
 }
 
+type SwipeableRef = RefObject<SwipeableMethods | null>;
+
+let lastSwipedRef: SwipeableRef | undefined;
+
+/** Keeps at most one row open. */
+function closePreviousRow(swipedRef: SwipeableRef): void {
+  if (lastSwipedRef !== swipedRef) lastSwipedRef?.current?.close();
+  lastSwipedRef = swipedRef;
+}
+
 interface ItemRowProps {
   item: Item;
   today: IsoDate;
@@ -87,7 +97,10 @@ export const ItemRow = memo(function ItemRow({
       ref={swipeableRef}
       enabled={!isSelecting}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwipedItemId(item.id)}
+      onSwipeableOpenStartDrag={() => {
+        closePreviousRow(swipeableRef);
+        setSwipedItemId(item.id);
+      }}
       onSwipeableClose={() => setSwipedItemId(null)}
       renderRightActions={() => (
         <SwipeActions actions={actions} isRevealed={swipedItemId === item.id} />

@@ -7,12 +7,13 @@ import { OptionSheet } from '../../../components/option-sheet';
 import { TextButton } from '../../../components/text-button';
 import { useAndroidBackButton } from '../../../components/use-android-back-button';
 import type { Item, StorageLocation } from '../../../services/api/types';
-import { showToast } from '../../../services/toast-store';
+import { useToday } from '../../../shared/use-today';
 import { useMembership } from '../../household/membership-context';
 import { CloseButtons } from '../close-buttons';
 import { closeItems } from '../close-items';
-import { describeItems, updateItems } from '../item-writes';
+import { describeItems } from '../item-writes';
 import { LOCATION_OPTIONS } from '../locations';
+import { moveItems } from '../move-items';
 
 interface SelectionHeaderProps {
   selectedCount: number;
@@ -43,11 +44,11 @@ interface SelectionFooterProps {
 
 export function SelectionFooter({ items, onDone }: SelectionFooterProps): ReactNode {
   const membership = useMembership();
-  const [isLocationSheetOpen, setIsChoosingLocation] = useState(false);
+  const today = useToday();
+  const [isLocationSheetOpen, setIsLocationSheetOpen] = useState(false);
 
-  function moveItems(location: StorageLocation): void {
-    const undo = updateItems(membership, items, { location });
-    showToast(`${describeItems(items)} moved to the ${location}`, undo);
+  function moveSelectedItems(location: StorageLocation): void {
+    moveItems(membership, items, location, today);
     onDone();
   }
 
@@ -57,7 +58,7 @@ export function SelectionFooter({ items, onDone }: SelectionFooterProps): ReactN
         label="Move"
         icon={ArrowRightLeft}
         variant="neutral"
-        onPress={() => setIsChoosingLocation(true)}
+        onPress={() => setIsLocationSheetOpen(true)}
       />
       <CloseButtons
         onPress={(status) => {
@@ -72,8 +73,8 @@ export function SelectionFooter({ items, onDone }: SelectionFooterProps): ReactN
             ...option,
             leading: <IconCircle icon={option.icon} />,
           }))}
-          onSelect={moveItems}
-          onClose={() => setIsChoosingLocation(false)}
+          onSelect={moveSelectedItems}
+          onClose={() => setIsLocationSheetOpen(false)}
         />
       )}
     </>

@@ -1,4 +1,4 @@
-import { buildItem, TODAY } from '../../../../testing/factories';
+import { buildItem, TODAY } from '../../../testing/factories';
 import { listStorageActions, proposeChanges } from './storage-actions';
 
 test.each([
@@ -37,4 +37,13 @@ test("freezing proposes the food's own freezer life", () => {
   const changes = proposeChanges('freeze', buildItem({ name: 'Salmon', daysLeft: 1 }), TODAY);
 
   expect(changes.expiry_date).toBe('2027-03-09');
+});
+
+test.each([
+  ['Mayonnaise', 'fridge'],
+  ['Olive oil', 'pantry'],
+])('opened %s goes in the %s', (name, expectedLocation) => {
+  const changes = proposeChanges('open', buildItem({ name, location: 'pantry' }), TODAY);
+
+  expect(changes.location).toBe(expectedLocation);
 });
