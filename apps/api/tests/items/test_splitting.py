@@ -87,6 +87,17 @@ def test_split_does_not_reopen_a_closed_item(member_client, owner_client, item):
     assert [row["status"] for row in rows] == ["used", "used"]
 
 
+@pytest.mark.parametrize("part_quantity", [3, 100])
+def test_new_quantity_of_the_part_does_not_affect_the_remainder(
+    member_client, item, split_payload, part_quantity
+):
+    payload = split_payload | {"changes": {"quantity": part_quantity}}
+
+    rows = member_client.post(f"/items/{item.id}/split", json=payload).json
+
+    assert [row["quantity"] for row in rows] == [4, part_quantity]
+
+
 def test_part_needs_its_own_id(member_client, item, split_payload):
     response = member_client.post(f"/items/{item.id}/split", json=split_payload | {"id": item.id})
 

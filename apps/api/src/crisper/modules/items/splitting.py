@@ -38,7 +38,7 @@ def split_item(write: HouseholdWrite, item_id: UUID, split: ItemSplit) -> list[I
     part = insert_copy(write, item, id=split.id, quantity=split.quantity, fraction=fraction)
     # A relative change never loses a conflict, so it is dated no earlier than what it changes.
     apply_item_changes(write, part, split.changes, max(timestamp, part.created_at))
-    remainder = {"quantity": item.quantity - part.quantity}
+    remainder = {"quantity": item.quantity - split.quantity}
     apply_latest_changes(
         write, item, remainder, max(timestamp, get_field_timestamp(item, "quantity"))
     )
