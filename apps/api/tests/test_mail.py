@@ -9,7 +9,7 @@ from aiosmtpd.smtp import AuthResult
 
 from dev.live_server import find_free_port
 from dev.smtp_inbox import SmtpInbox, extract_link_token
-from tests.helpers import get_error
+from tests.helpers import get_error, get_invalid_fields
 
 HOST = "127.0.0.1"
 MAIL_SETTINGS = {
@@ -52,9 +52,9 @@ def start_smtp_server(inbox, monkeypatch):
 
 @pytest.fixture
 def request_link(create_configured_client, owner):
-    def request_link_with(**settings):
+    def request_link_with(email=owner.email, **settings):
         client = create_configured_client(**MAIL_SETTINGS | settings)
-        return client.post("/auth/email-link", json={"email": owner.email})
+        return client.post("/auth/email-link", json={"email": email})
 
     return request_link_with
 
@@ -73,6 +73,27 @@ def test_mail_goes_only_to_the_requested_address(start_smtp_server, request_link
     request_link(**start_smtp_server())
 
     assert [message["X-RcptTo"] for message in inbox.messages] == [owner.email]
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_recipient"),
+    [
+        ("sam@müller.example.com", "sam@xn--mller-kva.example.com"),
+        ("sam@straße.example.com", "sam@xn--strae-oqa.example.com"),
+    ],
+)
+def test_international_domain_receives_its_mail(
+    start_smtp_server, request_link, inbox, email, expected_recipient
+):
+    request_link(email, **start_smtp_server())
+
+    assert [message["X-RcptTo"] for message in inbox.messages] == [expected_recipient]
+
+
+def test_address_that_needs_smtputf8_is_refused(start_smtp_server, request_link):
+    response = request_link("josé@example.com", **start_smtp_server())
+
+    assert get_invalid_fields(response) == ["email"]
 
 
 @pytest.mark.parametrize(("password", "expected_status"), [("smtp-secret", 204), ("wrong", 503)])

@@ -5,9 +5,10 @@ from dataclasses import dataclass
 from typing import Protocol
 
 import flask_mail
+from email_validator import validate_email
 from flask import current_app
 
-from crisper.errors import ServiceUnavailableError
+from crisper.errors import ServiceUnavailableError, ValidationFailedError
 from crisper.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -22,7 +23,7 @@ class MailMessage:
 
 class Mailer(Protocol):
     def send(self, message: MailMessage) -> None:
-        """Deliver message, or raise ServiceUnavailableError."""
+        """Deliver message, or raise an ApiError."""
 
 
 def require_mail_setting(name: str, value: str | None) -> str:
@@ -30,6 +31,14 @@ def require_mail_setting(name: str, value: str | None) -> str:
         logger.error("Cannot send mail: %s is not set", name)
         raise ServiceUnavailableError("mail_unavailable", f"{name} is not set")
     return value
+
+
+def encode_address(address: str) -> str:
+    """Return address in ASCII. Flask-Mail's IDNA 2003 would turn "straße" into "strasse"."""
+    ascii_address = validate_email(address, check_deliverability=False).ascii_email
+    if ascii_address is None:
+        raise ValidationFailedError({"email": ["The local part must be ASCII to receive mail"]})
+    return ascii_address
 
 
 class VerifiedConnection(flask_mail.Connection):
@@ -62,11 +71,12 @@ class SmtpMailer:
 
     def send(self, message: MailMessage) -> None:
         sender = require_mail_setting("MAIL_DEFAULT_SENDER", self.settings.mail_default_sender)
+        recipient = encode_address(message.recipient)
         try:
             with VerifiedConnection(self.settings) as connection:
                 connection.send_message(
                     subject=message.subject,
-                    recipients=[message.recipient],
+                    recipients=[recipient],
                     body=message.text,
                     sender=sender,
                 )
