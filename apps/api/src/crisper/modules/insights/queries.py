@@ -3,17 +3,74 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Integer, func, literal, select
+from sqlalchemy import (
+    Date,
+    DateTime,
+    Integer,
+    bindparam,
+    case,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from crisper.database import db
 from crisper.modules.categories.models import Category
 from crisper.modules.insights.periods import Period
 from crisper.modules.insights.schemas import DiscardedFood
-from crisper.modules.items.models import Item, ItemStatus
+from crisper.modules.items.models import IS_DISCARDED, Item, ItemStatus
 
 MOST_DISCARDED_COUNT = 5
 PREVIOUS_PERIOD_INDEX = -1
+
+# AT TIME ZONE is slower, and fails where PostgreSQL lacks a legacy name like Asia/Calcutta.
+DAY_STARTS = bindparam("day_starts", type_=ARRAY(DateTime(timezone=True)))
+# Days are counted from the first of the period. closing_day is -1 for the whole previous period.
+CLOSED_ITEMS = (
+    select(
+        (func.width_bucket(Item.closed_at, DAY_STARTS, type_=Integer) - 1).label("closing_day"),
+        (Item.expiry_date - bindparam("first_date", type_=Date)).label("expiry_day"),
+        Category.reminder_days,
+        Item.status,
+        Item.fraction,
+        Item.price,
+    )
+    .join_from(Item, Category)
+    .where(
+        Item.household_id == bindparam("household_id"),
+        Item.closed_at >= bindparam("previous_start"),
+    )
+    # Keeps PostgreSQL from inlining the subquery, which would compute closing_day at each use.
+    .offset(0)
+    .subquery()
+).columns
+DAYS_LEFT = CLOSED_ITEMS.expiry_day - CLOSED_ITEMS.closing_day
+GROUP_KEYS = (
+    case(
+        (CLOSED_ITEMS.closing_day < 0, PREVIOUS_PERIOD_INDEX),
+        else_=CLOSED_ITEMS.closing_day // bindparam("interval_days", type_=Integer),
+    ).label("interval_index"),
+    CLOSED_ITEMS.status,
+    DAYS_LEFT.between(0, CLOSED_ITEMS.reminder_days).is_(True).label("is_in_reminder_window"),
+)
+SELECT_ITEM_GROUPS = select(
+    *GROUP_KEYS,
+    func.sum(CLOSED_ITEMS.fraction),
+    func.coalesce(func.sum(CLOSED_ITEMS.fraction).filter(CLOSED_ITEMS.price.is_not(None)), 0),
+    func.sum(CLOSED_ITEMS.price * CLOSED_ITEMS.fraction),
+).group_by(*GROUP_KEYS)
+
+SELECT_MOST_DISCARDED = (
+    select(func.min(Item.name).label("name"), func.count().label("discard_count"))
+    .where(
+        Item.household_id == bindparam("household_id"),
+        Item.closed_at >= bindparam("start"),
+        IS_DISCARDED,
+    )
+    .group_by(func.lower(Item.name))
+    .order_by(func.count().desc(), func.sum(Item.fraction).desc(), func.min(Item.name))
+    .limit(MOST_DISCARDED_COUNT)
+)
 
 
 class ItemGroup(NamedTuple):
@@ -29,48 +86,20 @@ class ItemGroup(NamedTuple):
     value: Decimal | None
 
 
-def build_closing_index(starts: list[datetime]) -> ColumnElement[int]:
-    """Return the index of the last of starts that is not after closed_at, or -1."""
-    thresholds = literal(starts, ARRAY(DateTime(timezone=True)))
-    return func.width_bucket(Item.closed_at, thresholds, type_=Integer) - 1
-
-
 def list_closed_item_groups(household_id: UUID, period: Period) -> list[ItemGroup]:
     """Sum the items of period and of the one before it."""
-    # AT TIME ZONE is slower, and fails where PostgreSQL lacks a legacy name like Asia/Calcutta.
-    expiry_index = Item.expiry_date - period.day_starts[0].date()
-    days_left = expiry_index - build_closing_index(period.day_starts)
-    group_keys = (
-        build_closing_index(period.interval_starts).label("interval_index"),
-        Item.status,
-        days_left.between(0, Category.reminder_days).is_(True).label("is_in_reminder_window"),
-    )
-    statement = (
-        select(
-            *group_keys,
-            func.sum(Item.fraction),
-            func.coalesce(func.sum(Item.fraction).filter(Item.price.is_not(None)), 0),
-            func.sum(Item.price * Item.fraction),
-        )
-        .join_from(Item, Category)
-        .where(Item.household_id == household_id, Item.closed_at >= period.previous_start)
-        .group_by(*group_keys)
-    )
-    return [ItemGroup(*row) for row in db.session.execute(statement)]
+    parameters = {
+        "household_id": household_id,
+        "previous_start": period.previous_start,
+        "day_starts": period.day_starts,
+        "first_date": period.day_starts[0].date(),
+        "interval_days": period.interval_days,
+    }
+    rows = db.session.connection().execute(SELECT_ITEM_GROUPS, parameters)
+    return [ItemGroup(*row) for row in rows]
 
 
 def list_most_discarded_foods(household_id: UUID, start: datetime) -> list[DiscardedFood]:
-    name = func.min(Item.name).label("name")
-    discard_count = func.count().label("discard_count")
-    statement = (
-        select(name, discard_count)
-        .where(
-            Item.household_id == household_id,
-            Item.closed_at >= start,
-            Item.status == ItemStatus.DISCARDED,
-        )
-        .group_by(func.lower(Item.name))
-        .order_by(discard_count.desc(), func.sum(Item.fraction).desc(), name)
-        .limit(MOST_DISCARDED_COUNT)
-    )
-    return [DiscardedFood.model_validate(row) for row in db.session.execute(statement)]
+    parameters = {"household_id": household_id, "start": start}
+    rows = db.session.connection().execute(SELECT_MOST_DISCARDED, parameters)
+    return [DiscardedFood.model_validate(row) for row in rows]

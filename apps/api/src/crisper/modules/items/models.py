@@ -79,6 +79,12 @@ class Item(SyncedRow):
             "id",
             postgresql_where=text("closed_at IS NOT NULL"),
         ),
+        Index(
+            "ix_items_discarded",
+            "household_id",
+            "closed_at",
+            postgresql_where=text("status = 'discarded'"),
+        ),
         Index(None, "closed_by", postgresql_where=text("closed_by IS NOT NULL")),
         build_length_check("name", MAX_NAME_LENGTH),
         build_length_check("brand", MAX_BRAND_LENGTH),
@@ -115,5 +121,6 @@ class Item(SyncedRow):
     closed_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 
 
-# A literal, because a prepared statement cannot match a parameter to a partial index.
+# Literals, because a prepared statement cannot match a parameter to a partial index.
 IS_ACTIVE = Item.status == literal_column("'active'")
+IS_DISCARDED = Item.status == literal_column("'discarded'")
