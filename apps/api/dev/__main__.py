@@ -4,7 +4,6 @@ import os
 import signal
 import subprocess
 import sys
-from pathlib import Path
 
 import click
 import flask_migrate
@@ -13,9 +12,9 @@ from crisper.app import create_app
 from crisper.database import db
 from crisper.settings import load_settings
 from dev import databases
+from dev.live_server import API_DIRECTORY, GUNICORN_COMMAND
 from dev.seeding import seed_database_once
 
-API_DIRECTORY = Path(__file__).parents[1]
 DEVELOPMENT_SECRET_KEY = "crisper-development-key-that-is-not-secret"
 
 
@@ -54,8 +53,8 @@ def serve_database(database_url: str, address: str) -> int:
 
 def run_gunicorn(address: str) -> int:
     """Serve until SIGINT or SIGTERM, with one worker because the stand-ins live in its memory."""
-    options = ["--bind", address, "--workers", "1", "--graceful-timeout", "1"]
-    command = [sys.executable, "-m", "gunicorn", *options, "dev.app:create_development_app()"]
+    options = [f"--bind={address}", "--workers=1"]
+    command = [*GUNICORN_COMMAND, *options, "dev.app:create_development_app()"]
     server = subprocess.Popen(command, cwd=API_DIRECTORY)
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         signal.signal(signal_number, lambda *_: server.terminate())

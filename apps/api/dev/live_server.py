@@ -18,6 +18,7 @@ from crisper.settings import Settings
 from dev.event_socket import EventSocket
 
 API_DIRECTORY = Path(__file__).parents[1]
+GUNICORN_COMMAND = (sys.executable, "-m", "gunicorn", "--graceful-timeout=1")
 LOOPBACK_HOST = "127.0.0.1"
 WORKER_COUNT = 2
 REQUEST_TIMEOUT_SECONDS = 60
@@ -91,14 +92,7 @@ def run_live_server(
         options = [f"--bind=fd://{listener.fileno()}", f"--workers={worker_count}"]
         options.append("--access-logfile=-" if log_file else "--log-level=warning")
         process = subprocess.Popen(
-            [
-                sys.executable,
-                "-m",
-                "gunicorn",
-                "--graceful-timeout=1",
-                *options,
-                "crisper.wsgi:app",
-            ],
+            [*GUNICORN_COMMAND, *options, "crisper.wsgi:app"],
             cwd=API_DIRECTORY,
             env=build_environment(settings),
             pass_fds=[listener.fileno()],

@@ -2,15 +2,15 @@
 
 import json
 import secrets
-from pathlib import Path
 
 from apiflask import APIFlask
 from pydantic import SecretStr
 
 from crisper.app import create_app
 from crisper.settings import Settings
+from dev.live_server import API_DIRECTORY
 
-OPENAPI_PATH = Path(__file__).parents[1] / "openapi.json"
+OPENAPI_PATH = API_DIRECTORY / "openapi.json"
 
 
 def create_offline_app() -> APIFlask:

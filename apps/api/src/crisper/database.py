@@ -1,9 +1,24 @@
+from collections.abc import Sequence
 from datetime import datetime
 from enum import StrEnum
 from typing import ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import CheckConstraint, Connection, DateTime, Enum, MetaData, Text
+from sqlalchemy import (
+    JSON,
+    CheckConstraint,
+    Connection,
+    DateTime,
+    Enum,
+    MetaData,
+    Text,
+    bindparam,
+    cast,
+    func,
+    literal_column,
+    select,
+)
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import DeclarativeBase
 
 NAMING_CONVENTION = {
@@ -35,6 +50,17 @@ def build_length_check(column_name: str, max_length: int) -> CheckConstraint:
     return CheckConstraint(
         f"char_length({column_name}) BETWEEN 1 AND {max_length}", name=f"{column_name}_length"
     )
+
+
+def build_json_insert(model: type[Base], column_names: Sequence[str]) -> Insert:
+    """Insert the objects of the `rows` parameter, which is a serialized JSON array.
+
+    This is several times faster than executemany, and every batch size shares one query plan.
+    """
+    rows = func.json_populate_recordset(
+        literal_column(f"NULL::{model.__tablename__}"), cast(bindparam("rows", type_=Text), JSON)
+    ).table_valued(*column_names)
+    return insert(model).from_select(column_names, select(rows))
 
 
 def connect_with_autocommit() -> Connection:

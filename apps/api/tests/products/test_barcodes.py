@@ -1,7 +1,7 @@
 import pytest
 
 from crisper.modules.products.barcodes import (
-    get_in_store_prefix,
+    find_in_store_prefix,
     list_catalogue_barcodes,
     list_possible_gtins,
     normalize_barcode,
@@ -61,5 +61,5 @@ def test_incompressible_code_has_one_catalogue_key(gtin):
         ("21123450045012", None),
     ],
 )
-def test_get_in_store_prefix(code, expected):
-    assert get_in_store_prefix(code) == expected
+def test_find_in_store_prefix(code, expected):
+    assert find_in_store_prefix(code) == expected

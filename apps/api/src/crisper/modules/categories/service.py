@@ -99,7 +99,7 @@ def delete_category(write: HouseholdWrite, category_id: UUID) -> None:
     if other.reminder_days != category.reminder_days:
         reschedule_first_alerts(category, other.reminder_days)
     update_items = update(Item).filter_by(household_id=write.household_id, category_id=category_id)
-    # Closed items keep their revision, so the history does not become a flood of events.
+    # Closed items keep their revision, so that no event is sent for each row of the history.
     db.session.execute(update_items.where(IS_ACTIVE).values(revision=write.revision))
     db.session.execute(update_items.values(category_id=other.id))
     write.publish_change(ChangeType.ITEMS)

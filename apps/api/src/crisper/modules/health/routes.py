@@ -1,17 +1,11 @@
-from typing import Literal
-
 from sqlalchemy import select
 
 from crisper.blueprints import Blueprint
 from crisper.database import db
+from crisper.modules.health.schemas import HealthResponse
 from crisper.modules.sessions.guard import allow_anonymous
-from crisper.schemas import ResponseSchema
 
 blueprint = Blueprint("health", __name__)
-
-
-class HealthResponse(ResponseSchema):
-    status: Literal["ok"]
 
 
 @blueprint.get("/health")

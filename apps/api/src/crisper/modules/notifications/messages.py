@@ -1,4 +1,4 @@
-"""Decides which notifications a day's items cause, and words them."""
+"""Builds the notifications that a day's items cause."""
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
@@ -8,7 +8,7 @@ from uuid import UUID
 
 from crisper.modules.items.models import StorageLocation
 from crisper.modules.notifications.models import NotificationKind
-from crisper.modules.recipes.food_names import split_words
+from crisper.text import split_words
 
 NAMED_ITEM_COUNT = 3
 DEADLINES_BY_DAYS_LEFT = {0: "today", 1: "tomorrow"}

@@ -1,4 +1,4 @@
-from datetime import date, datetime, time
+from datetime import date, datetime, time, timedelta
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from crisper.database import Base, build_length_check
 
 MAX_TOKEN_LENGTH = 512
+LOG_RETENTION = timedelta(days=7)
 
 
 class PushPlatform(StrEnum):

@@ -1,7 +1,7 @@
 """The scheduler's statements. Those that run for every user skip the ORM, which is slower."""
 
 from collections.abc import Sequence
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, time
 from typing import NamedTuple
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -13,7 +13,6 @@ from sqlalchemy import (
     bindparam,
     cast,
     column,
-    delete,
     exists,
     func,
     select,
@@ -27,8 +26,6 @@ from crisper.modules.categories.models import Category
 from crisper.modules.items.models import IS_ACTIVE, Item
 from crisper.modules.notifications.messages import Notification, UrgentItem
 from crisper.modules.notifications.models import NotificationLog, PushToken, ReminderRun
-
-LOG_RETENTION = timedelta(days=7)
 
 LOCK_USER = select(
     # An advisory lock, because a row lock would block the user's requests during a slow send.
@@ -144,8 +141,3 @@ def record_run(recipient: Recipient) -> None:
         "digest_time": recipient.digest_time,
     }
     db.session.connection().execute(UPSERT_RUN, parameters)
-
-
-def delete_old_logs(now: datetime) -> None:
-    oldest_date = now.date() - LOG_RETENTION
-    db.session.execute(delete(NotificationLog).where(NotificationLog.sent_on < oldest_date))

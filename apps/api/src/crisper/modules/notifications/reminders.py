@@ -18,17 +18,17 @@ logger = logging.getLogger(__name__)
 
 
 def send_due_reminders(app: Flask, sender: PushSender, now: datetime) -> None:
-    """Serve every user who is due at now. Calls may overlap, in any number of processes."""
+    """Process every user who is due at now. Calls may overlap, in any number of processes."""
     with app.app_context():
         user_ids = queries.list_due_user_ids(now)
         # Each thread holds a connection while it sends.
         thread_count = get_settings().database_pool_size
     with ThreadPoolExecutor(thread_count) as executor:
         for user_id in user_ids:
-            executor.submit(serve_user, app, sender, user_id, now)
+            executor.submit(process_user, app, sender, user_id, now)
 
 
-def serve_user(app: Flask, sender: PushSender, user_id: UUID, now: datetime) -> None:
+def process_user(app: Flask, sender: PushSender, user_id: UUID, now: datetime) -> None:
     try:
         with app.app_context():
             recipient = queries.lock_recipient(user_id, now)
@@ -37,7 +37,7 @@ def serve_user(app: Flask, sender: PushSender, user_id: UUID, now: datetime) -> 
                 send_reminders(sender, recipient)
                 db.session.commit()
     except Exception:
-        logger.exception("Serving user_id=%s failed", user_id)
+        logger.exception("Processing user_id=%s failed", user_id)
 
 
 def send_reminders(sender: PushSender, recipient: Recipient) -> None:

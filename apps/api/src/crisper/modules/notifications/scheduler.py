@@ -9,7 +9,6 @@ from flask import Flask
 from flask.cli import ScriptInfo, pass_script_info, with_appcontext
 
 from crisper.database import db
-from crisper.modules.notifications.queries import delete_old_logs
 from crisper.modules.notifications.reminders import send_due_reminders
 from crisper.modules.notifications.senders import PushSender, load_push_sender
 from crisper.modules.retention.service import delete_expired_rows
@@ -22,7 +21,6 @@ MAX_OVERLAPPING_RUNS = 10
 def purge_expired_rows(app: Flask, now: datetime) -> None:
     with app.app_context():
         delete_expired_rows(now)
-        delete_old_logs(now)
         db.session.commit()
 
 

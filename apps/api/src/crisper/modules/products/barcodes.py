@@ -18,7 +18,7 @@ def normalize_barcode(code: str) -> str:
     return significant_digits.zfill(GTIN_8_LENGTH if is_short else GTIN_13_LENGTH)
 
 
-def get_in_store_prefix(code: str) -> str | None:
+def find_in_store_prefix(code: str) -> str | None:
     """Return the digits that identify the item if code embeds a price or weight, else None."""
     match = IN_STORE_PATTERN.fullmatch(normalize_barcode(code))
     return match["item_number"] if match else None
@@ -31,8 +31,8 @@ def list_possible_gtins(code: str) -> list[str]:
     """
     gtins = [normalize_barcode(code)]
     if UPC_E_PATTERN.fullmatch(code):
-        expanded_code = _expand_upc_e(code)
-        if _has_valid_check_digit(expanded_code):
+        expanded_code = expand_upc_e(code)
+        if has_valid_check_digit(expanded_code):
             gtins.append(normalize_barcode(expanded_code))
     return gtins
 
@@ -42,10 +42,10 @@ def list_catalogue_barcodes(code: str) -> list[str]:
 
     Open Food Facts does not expand UPC-E, so a UPC-A is also looked up in its compressed form.
     """
-    return list_possible_gtins(code) + _list_upc_e_forms(normalize_barcode(code))
+    return list_possible_gtins(code) + list_upc_e_forms(normalize_barcode(code))
 
 
-def _expand_upc_e(code: str) -> str:
+def expand_upc_e(code: str) -> str:
     """Return the 13-digit GTIN of the 8-digit UPC-E code."""
     digits, mode, check_digit = code[1:6], code[6], code[7]
     if mode in "012":
@@ -57,7 +57,7 @@ def _expand_upc_e(code: str) -> str:
     return f"00{payload}{check_digit}"
 
 
-def _list_upc_e_forms(gtin: str) -> list[str]:
+def list_upc_e_forms(gtin: str) -> list[str]:
     if len(gtin) != GTIN_13_LENGTH:
         return []
     payload, check_digit = gtin[2:12], gtin[12]
@@ -68,9 +68,9 @@ def _list_upc_e_forms(gtin: str) -> list[str]:
         f"{payload[:5]}{payload[9]}",
     ]
     candidates = (f"0{compressed}{check_digit}" for compressed in compressed_payloads)
-    return [candidate for candidate in candidates if _expand_upc_e(candidate) == gtin]
+    return [candidate for candidate in candidates if expand_upc_e(candidate) == gtin]
 
 
-def _has_valid_check_digit(gtin: str) -> bool:
+def has_valid_check_digit(gtin: str) -> bool:
     digits = [int(digit) for digit in reversed(gtin)]
     return (sum(digits[0::2]) + 3 * sum(digits[1::2])) % 10 == 0

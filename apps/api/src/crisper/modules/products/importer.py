@@ -11,11 +11,12 @@ from pathlib import Path
 
 import click
 from flask.cli import with_appcontext
-from sqlalchemy import JSON, bindparam, func, literal_column, select, tuple_
-from sqlalchemy.dialects.postgresql import Insert, insert
+from pydantic_core import to_json
+from sqlalchemy import tuple_
+from sqlalchemy.dialects.postgresql import Insert
 from tqdm import tqdm
 
-from crisper.database import db
+from crisper.database import build_json_insert, db
 from crisper.modules.products.models import Product
 from crisper.modules.products.open_food_facts import (
     InvalidExportError,
@@ -30,18 +31,17 @@ GZIP_MAGIC_NUMBER = b"\x1f\x8b"
 
 
 def build_upsert_statement() -> Insert:
-    """Upsert the `rows` parameter. One JSON value is several times faster than executemany."""
     columns = Product.__table__.columns
-    rows = func.json_populate_recordset(
-        literal_column("NULL::products"), bindparam("rows", type_=JSON)
-    ).table_valued(*columns.keys())
-    statement = insert(Product).from_select(columns.keys(), select(rows))
+    statement = build_json_insert(Product, columns.keys())
     return statement.on_conflict_do_update(
         index_elements=[Product.barcode],
         set_=statement.excluded,
         # Rewriting unchanged rows would double the table's size on each import.
         where=tuple_(*columns).is_distinct_from(tuple_(*statement.excluded)),
     )
+
+
+UPSERT_PRODUCTS = build_upsert_statement()
 
 
 @click.command("import-products")
@@ -98,5 +98,5 @@ def read_lines(path: Path) -> Iterator[str]:
 def store_products(products: Iterable[ProductRow]) -> None:
     # ON CONFLICT cannot change a row twice in one statement, so the last duplicate wins here.
     products_by_barcode = {product["barcode"]: product for product in products}
-    parameters = {"rows": list(products_by_barcode.values())}
-    db.session.connection().execute(build_upsert_statement(), parameters)
+    parameters = {"rows": to_json(list(products_by_barcode.values())).decode()}
+    db.session.connection().execute(UPSERT_PRODUCTS, parameters)

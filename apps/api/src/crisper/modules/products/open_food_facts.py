@@ -11,7 +11,7 @@ from typing import TypedDict
 from crisper.importing import clean_text, is_web_url
 from crisper.modules.categories.models import SeedKey
 from crisper.modules.items.models import MAX_BRAND_LENGTH, MAX_NAME_LENGTH
-from crisper.modules.products.barcodes import get_in_store_prefix, normalize_barcode
+from crisper.modules.products.barcodes import find_in_store_prefix, normalize_barcode
 
 HEADER_EXCERPT_LENGTH = 60
 
@@ -59,18 +59,18 @@ def read_products(lines: Iterator[str]) -> Iterator[ProductRow | SkipReason]:
     """Yield a product, or the reason to skip it, for each non-blank line after the header."""
     rows = (line.split("\t") for line in lines if not line.isspace())
     header = [column.strip().lower() for column in next(rows, [])]
-    _validate_header(header)
+    validate_header(header)
     indexes = {column: header.index(column) for column in COLUMNS if column in header}
     for row in rows:
         if len(row) == len(header):
-            yield _parse_row(
-                {column: _unquote(row[index].strip()) for column, index in indexes.items()}
+            yield parse_row(
+                {column: unquote_field(row[index].strip()) for column, index in indexes.items()}
             )
         else:
             yield SkipReason.COLUMN_COUNT
 
 
-def _validate_header(header: list[str]) -> None:
+def validate_header(header: list[str]) -> None:
     missing_columns = [column for column in REQUIRED_COLUMNS if column not in header]
     if missing_columns:
         first_line = "\t".join(header)[:HEADER_EXCERPT_LENGTH]
@@ -80,54 +80,54 @@ def _validate_header(header: list[str]) -> None:
         )
 
 
-def _unquote(field: str) -> str:
+def unquote_field(field: str) -> str:
     match = field.startswith('"') and QUOTED_FIELD_PATTERN.fullmatch(field)
     return match[1].replace('""', '"') if match else field
 
 
-def _parse_row(fields: dict[str, str]) -> ProductRow | SkipReason:
+def parse_row(fields: dict[str, str]) -> ProductRow | SkipReason:
     code = fields["code"]
     if not BARCODE_PATTERN.fullmatch(code):
         return SkipReason.INVALID_BARCODE
-    if get_in_store_prefix(code):
+    if find_in_store_prefix(code):
         return SkipReason.IN_STORE_BARCODE
-    name = _get_first_text(fields, NAME_COLUMNS)
+    name = get_first_text(fields, NAME_COLUMNS)
     if not name:
         return SkipReason.MISSING_NAME
-    brands = _get_first_text(fields, BRAND_COLUMNS).lstrip(", ")
+    brands = get_first_text(fields, BRAND_COLUMNS).lstrip(", ")
     brand = LANGUAGE_PREFIX_PATTERN.sub("", brands.partition(",")[0]).strip()
     if "\N{REPLACEMENT CHARACTER}" in name + brand:
         return SkipReason.INVALID_ENCODING
     return ProductRow(
         barcode=normalize_barcode(code),
-        name=_truncate_at_word(name, MAX_NAME_LENGTH),
-        brand=_truncate_at_word(brand, MAX_BRAND_LENGTH) or None,
-        image_url=_find_image_url(fields),
-        seed_key=_find_seed_key(set(fields.get("categories_tags", "").split(","))),
+        name=truncate_at_word(name, MAX_NAME_LENGTH),
+        brand=truncate_at_word(brand, MAX_BRAND_LENGTH) or None,
+        image_url=find_image_url(fields),
+        seed_key=find_seed_key(set(fields.get("categories_tags", "").split(","))),
     )
 
 
-def _get_first_text(fields: dict[str, str], columns: tuple[str, ...]) -> str:
+def get_first_text(fields: dict[str, str], columns: tuple[str, ...]) -> str:
     for column in columns:
         if fields.get(column):
             return clean_text(fields[column])
     return ""
 
 
-def _truncate_at_word(text: str, max_length: int) -> str:
+def truncate_at_word(text: str, max_length: int) -> str:
     if len(text) <= max_length:
         return text
     first_line = textwrap.wrap(text[: max_length + 1], max_length, break_on_hyphens=False)[0]
     return first_line.rstrip(" ,;:&-") or first_line
 
 
-def _find_image_url(fields: dict[str, str]) -> str | None:
+def find_image_url(fields: dict[str, str]) -> str | None:
     url = fields.get("image_url")
     # The export writes "invalid" in place of the directory of a product whose code it rejects.
     return url if url and is_web_url(url) and "/invalid/" not in url else None
 
 
-def _find_seed_key(tags: set[str]) -> SeedKey | None:
+def find_seed_key(tags: set[str]) -> SeedKey | None:
     for seed_key, rule_tags in CATEGORY_RULES:
         if not rule_tags.isdisjoint(tags):
             return seed_key

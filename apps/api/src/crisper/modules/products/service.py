@@ -8,7 +8,7 @@ from crisper.modules.categories.models import Category
 from crisper.modules.items.models import Item
 from crisper.modules.products.barcodes import (
     GTIN_13_LENGTH,
-    get_in_store_prefix,
+    find_in_store_prefix,
     list_catalogue_barcodes,
     list_possible_gtins,
 )
@@ -19,7 +19,7 @@ from crisper.modules.products.schemas import BarcodeLookupResponse
 def look_up_barcode(household_id: UUID, code: str) -> BarcodeLookupResponse:
     product = find_household_product(household_id, code)
     # Each shop assigns its own in-store codes, so the catalogue's product would be another one.
-    if product is None and get_in_store_prefix(code) is None:
+    if product is None and find_in_store_prefix(code) is None:
         product = find_catalogue_product(household_id, code)
     if product is None:
         raise NotFoundError("product_not_found", f"code={code} matches no product")
@@ -41,7 +41,7 @@ def find_household_product(household_id: UUID, code: str) -> BarcodeLookupRespon
 
 def build_item_barcode_filter(code: str) -> ColumnElement[bool]:
     significant_digits = func.ltrim(Item.barcode, "0")
-    if prefix := get_in_store_prefix(code):
+    if prefix := find_in_store_prefix(code):
         return significant_digits.like(prefix.ljust(GTIN_13_LENGTH, "_").lstrip("0"))
     return significant_digits.in_([gtin.lstrip("0") for gtin in list_possible_gtins(code)])
 

@@ -6,7 +6,7 @@ from importlib.resources import files
 
 from pydantic import BaseModel, NonNegativeInt, PositiveInt
 
-from crisper.modules.recipes.food_names import split_words
+from crisper.text import split_words
 
 COURSES_DIRECTORY = files("crisper.modules.recipes") / "data" / "courses"
 

@@ -6,15 +6,14 @@ query that lists synonyms as phrases rechecks word positions in every candidate 
 
 import re
 import tomllib
-import unicodedata
 from collections import defaultdict
 from importlib.resources import files
-from itertools import chain, filterfalse
+from itertools import chain
 
 from pydantic import BaseModel
 
-# Matches "self" and "raising" in "self-raising".
-WORD_PATTERN = re.compile(r"[^\W_]+")
+from crisper.text import split_words
+
 # The ending of "courgette", "courgettes", "prawns", "berry", "berries" or "chilli".
 NOUN_ENDING_PATTERN = re.compile(r"(?:ies|es|[eisy])\b")
 
@@ -25,12 +24,6 @@ class FoodNames(BaseModel, extra="forbid"):
     varieties: dict[str, list[str]]
 
 
-def split_words(text: str) -> list[str]:
-    """Return the words of text in lower case, without accents or punctuation."""
-    characters = unicodedata.normalize("NFD", text.lower())
-    return WORD_PATTERN.findall("".join(filterfalse(unicodedata.combining, characters)))
-
-
 class FoodVocabulary:
     def __init__(self, food_names: FoodNames) -> None:
         other_names = chain(
@@ -39,7 +32,7 @@ class FoodVocabulary:
         # Synonyms come last, so that their shared token replaces a name's own.
         name_groups = [[name] for name in other_names] + food_names.synonyms
         self._tokens_by_key = {
-            _build_key(split_words(name)): "".join(split_words(names[0]))
+            build_name_key(split_words(name)): "".join(split_words(names[0]))
             for names in name_groups
             for name in names
         }
@@ -63,7 +56,7 @@ class FoodVocabulary:
     def _split_tokens(self, text: str) -> list[str]:
         """Return the words of text, with each longest run that is a known name as one token."""
         words = split_words(text)
-        key = _build_key(words)
+        key = build_name_key(words)
         tokens = []
         start = 0
         while start < len(words):
@@ -75,7 +68,7 @@ class FoodVocabulary:
         return tokens
 
 
-def _build_key(words: list[str]) -> tuple[str, ...]:
+def build_name_key(words: list[str]) -> tuple[str, ...]:
     return tuple(NOUN_ENDING_PATTERN.sub("", word) for word in words)
 
 

@@ -35,7 +35,7 @@ def build_upsert_statement() -> Insert:
     )
 
 
-UPSERT_STATEMENT = build_upsert_statement()
+UPSERT_RECIPE = build_upsert_statement()
 
 
 @click.command("import-recipes")
@@ -100,4 +100,4 @@ def store_recipes(recipes: list[ImportedRecipe]) -> None:
         {**asdict(recipe), "search_text": food_vocabulary.build_search_text(recipe.ingredients)}
         for recipe in recipes
     ]
-    db.session.connection().execute(UPSERT_STATEMENT, rows)
+    db.session.connection().execute(UPSERT_RECIPE, rows)

@@ -40,86 +40,86 @@ class ImportedRecipe:
 
 def find_recipe_nodes(value: JsonValue) -> Iterator[JsonObject]:
     """Yield the outermost Recipe nodes at any depth of value."""
-    if isinstance(value, dict) and any(map(RECIPE_TYPE_PATTERN.fullmatch, _list_types(value))):
+    if isinstance(value, dict) and any(map(RECIPE_TYPE_PATTERN.fullmatch, list_types(value))):
         yield value
         return
-    for child in _list_children(value):
+    for child in list_children(value):
         yield from find_recipe_nodes(child)
 
 
 def parse_recipe(node: JsonObject, document: JsonValue) -> ImportedRecipe:
     """Return the recipe in node, resolving references to the other nodes of document."""
-    title = next(filter(None, map(_strip_markup, _list_strings(node.get("name")))), None)
+    title = next(filter(None, map(strip_markup, list_strings(node.get("name")))), None)
     if title is None:
         raise InvalidRecipeError("the recipe has no name")
-    ingredients = _parse_ingredients(node.get("recipeIngredient") or node.get("ingredients"))
+    ingredients = parse_ingredients(node.get("recipeIngredient") or node.get("ingredients"))
     if not ingredients:
         raise InvalidRecipeError(f"{title!r} has no recipeIngredient")
-    source_url = _find_source_url(node, document)
+    source_url = find_source_url(node, document)
     if source_url is None:
         raise InvalidRecipeError(f"{title!r} has no http(s) url, mainEntityOfPage or @id")
     return ImportedRecipe(
         title=title[:MAX_TITLE_LENGTH],
         source_url=source_url,
-        image=_find_image_url(node, document, source_url),
+        image=find_image_url(node, document, source_url),
         ingredients=ingredients,
-        total_minutes=_calculate_total_minutes(node),
+        total_minutes=calculate_total_minutes(node),
     )
 
 
-def _parse_ingredients(value: JsonValue) -> list[str]:
-    lines = _list_strings(value, keys=("@value", "name"))
+def parse_ingredients(value: JsonValue) -> list[str]:
+    lines = list_strings(value, keys=("@value", "name"))
     # Some sites put the whole list in one string. In a real list, a line break is only wrapping.
     if len(lines) == 1:
         lines = LINE_BREAK_PATTERN.split(lines[0])
-    return list(filter(None, map(_strip_markup, lines)))
+    return list(filter(None, map(strip_markup, lines)))
 
 
-def _find_source_url(node: JsonObject, document: JsonValue) -> str | None:
-    if urls := _list_web_urls(node.get("url")):
+def find_source_url(node: JsonObject, document: JsonValue) -> str | None:
+    if urls := list_web_urls(node.get("url")):
         return urls[0]
-    pages = [other for other in _walk_nodes(document) if "WebPage" in _list_types(other)]
-    node_ids = _list_web_urls([node.get("mainEntityOfPage"), node.get("@id"), *pages])
-    return _remove_fragment(node_ids[0]) if node_ids else None
+    pages = [other for other in walk_nodes(document) if "WebPage" in list_types(other)]
+    node_ids = list_web_urls([node.get("mainEntityOfPage"), node.get("@id"), *pages])
+    return remove_fragment(node_ids[0]) if node_ids else None
 
 
-def _find_image_url(node: JsonObject, document: JsonValue, source_url: str) -> str | None:
-    images = [_resolve_reference(image, document) for image in _to_list(node.get("image"))]
-    urls = map(_remove_fragment, _list_web_urls([*images, node.get("thumbnailUrl")]))
+def find_image_url(node: JsonObject, document: JsonValue, source_url: str) -> str | None:
+    images = [resolve_reference(image, document) for image in wrap_in_list(node.get("image"))]
+    urls = map(remove_fragment, list_web_urls([*images, node.get("thumbnailUrl")]))
     # An unresolved reference such as "<source_url>#primaryimage" is not the address of an image.
-    image_urls = [url for url in urls if url != _remove_fragment(source_url)]
+    image_urls = [url for url in urls if url != remove_fragment(source_url)]
     return min(image_urls, key=lambda url: bool(THUMBNAIL_PATTERN.search(url)), default=None)
 
 
-def _remove_fragment(node_id: str) -> str:
+def remove_fragment(node_id: str) -> str:
     """The fragment of an @id ("#recipe") names a node of the document, not a part of a page."""
     return node_id.partition("#")[0]
 
 
-def _resolve_reference(value: JsonValue, document: JsonValue) -> JsonValue:
+def resolve_reference(value: JsonValue, document: JsonValue) -> JsonValue:
     """Return the fullest node of document that shares the @id of value, or else value."""
     if not isinstance(value, dict) or "@id" not in value:
         return value
-    nodes = (node for node in _walk_nodes(document) if node.get("@id") == value["@id"])
+    nodes = (node for node in walk_nodes(document) if node.get("@id") == value["@id"])
     return max(nodes, key=len, default=value)
 
 
-def _list_web_urls(value: JsonValue) -> list[str]:
-    urls = (url.strip() for url in _list_strings(value, keys=("contentUrl", "url", "@id")))
+def list_web_urls(value: JsonValue) -> list[str]:
+    urls = (url.strip() for url in list_strings(value, keys=("contentUrl", "url", "@id")))
     return list(filter(is_web_url, urls))
 
 
-def _calculate_total_minutes(node: JsonObject) -> int | None:
+def calculate_total_minutes(node: JsonObject) -> int | None:
     total, prep, cook = (
-        _parse_duration(node.get(key)) for key in ("totalTime", "prepTime", "cookTime")
+        parse_duration(node.get(key)) for key in ("totalTime", "prepTime", "cookTime")
     )
     return round((total or prep + cook) / timedelta(minutes=1)) or None
 
 
-def _parse_duration(value: JsonValue) -> timedelta:
+def parse_duration(value: JsonValue) -> timedelta:
     """Return the ISO 8601 duration in value. A time is optional, so an invalid one is zero."""
     try:
-        duration = isodate.parse_duration("".join(_list_strings(value)).strip())
+        duration = isodate.parse_duration("".join(list_strings(value)).strip())
     except (ValueError, OverflowError):
         return timedelta()
     if isinstance(duration, timedelta) and timedelta() < duration <= MAX_DURATION:
@@ -127,35 +127,35 @@ def _parse_duration(value: JsonValue) -> timedelta:
     return timedelta()
 
 
-def _strip_markup(text: str) -> str:
+def strip_markup(text: str) -> str:
     return clean_text(HTML_TAG_PATTERN.sub("", decode_entities(text)))
 
 
-def _list_strings(value: JsonValue, keys: tuple[str, ...] = ("@value",)) -> list[str]:
+def list_strings(value: JsonValue, keys: tuple[str, ...] = ("@value",)) -> list[str]:
     """Return the strings of a property that is a string, an object with keys, or a list of them."""
     if isinstance(value, dict):
         value = [value.get(key) for key in keys]
     if isinstance(value, list):
-        return [text for element in value for text in _list_strings(element, keys)]
+        return [text for element in value for text in list_strings(element, keys)]
     return [value] if isinstance(value, str) else []
 
 
-def _list_types(node: JsonObject) -> list[str]:
-    return [node_type.strip() for node_type in _list_strings(node.get("@type"))]
+def list_types(node: JsonObject) -> list[str]:
+    return [node_type.strip() for node_type in list_strings(node.get("@type"))]
 
 
-def _to_list(value: JsonValue) -> list[JsonValue]:
+def wrap_in_list(value: JsonValue) -> list[JsonValue]:
     return value if isinstance(value, list) else [value]
 
 
-def _list_children(value: JsonValue) -> Iterable[JsonValue]:
+def list_children(value: JsonValue) -> Iterable[JsonValue]:
     if isinstance(value, dict):
         return value.values()
     return value if isinstance(value, list) else []
 
 
-def _walk_nodes(value: JsonValue) -> Iterator[JsonObject]:
+def walk_nodes(value: JsonValue) -> Iterator[JsonObject]:
     if isinstance(value, dict):
         yield value
-    for child in _list_children(value):
-        yield from _walk_nodes(child)
+    for child in list_children(value):
+        yield from walk_nodes(child)

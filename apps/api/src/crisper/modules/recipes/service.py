@@ -38,7 +38,7 @@ def build_search_statement() -> Select[Recipe]:
     )
 
 
-SEARCH_STATEMENT = build_search_statement()
+SELECT_MATCHING_RECIPES = build_search_statement()
 
 
 def search_recipes(food_names: list[str], base_url: str) -> list[RecipeResponse]:
@@ -53,7 +53,7 @@ def search_recipes(food_names: list[str], base_url: str) -> list[RecipeResponse]
         "excluded": [" OR ".join(set(phrases).difference(subset)) for subset in subsets],
     }
     # A name that is only a stop word, such as "the", makes two subsets equivalent.
-    recipes = db.session.scalars(SEARCH_STATEMENT, parameters).unique()
+    recipes = db.session.scalars(SELECT_MATCHING_RECIPES, parameters).unique()
     return [build_recipe_response(recipe, base_url) for recipe in recipes]
 
 

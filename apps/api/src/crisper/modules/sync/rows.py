@@ -6,10 +6,9 @@ from functools import cache
 from typing import TypeVar
 
 from pydantic_core import to_json
-from sqlalchemy import JSON, Executable, Text, bindparam, cast, func, literal_column, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Executable, select
 
-from crisper.database import db
+from crisper.database import build_json_insert, db
 from crisper.errors import ConflictError
 from crisper.modules.sync.models import SyncedRow
 from crisper.modules.sync.service import HouseholdWrite
@@ -30,11 +29,7 @@ def build_creation_values(write: HouseholdWrite, updated_at: datetime | None) ->
 
 @cache
 def build_insert_statement(model: type[SyncedRow], column_names: tuple[str, ...]) -> Executable:
-    """Insert the JSON array in the `rows` parameter, so every batch size shares one query plan."""
-    rows = func.json_populate_recordset(
-        literal_column(f"NULL::{model.__tablename__}"), cast(bindparam("rows", type_=Text), JSON)
-    ).table_valued(*column_names)
-    statement = insert(model).from_select(column_names, select(rows)).on_conflict_do_nothing()
+    statement = build_json_insert(model, column_names).on_conflict_do_nothing()
     return select(model).from_statement(statement.returning(model))
 
 
