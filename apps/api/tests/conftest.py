@@ -11,7 +11,7 @@ from crisper.settings import Settings
 from dev.databases import create_temporary_database
 from dev.fake_mailer import FakeMailer
 from dev.live_server import run_live_server
-from dev.smtp_inbox import extract_link_token
+from dev.smtp_inbox import SmtpInbox, extract_link_token
 from tests.factories import HouseholdFactory, ItemFactory, Session, UserFactory, get_current_time
 from tests.helpers import LIVE_SERVER_POOL_SIZE
 
@@ -146,6 +146,16 @@ def request_link_token(anonymous_client, mailer):
         return extract_link_token(mailer.messages[0].text)
 
     return request_token_for
+
+
+@pytest.fixture
+def redeem_token(anonymous_client):
+    return lambda token: anonymous_client.post("/auth/email-link/verify", json={"token": token})
+
+
+@pytest.fixture
+def inbox():
+    return SmtpInbox()
 
 
 @pytest.fixture(scope="session")

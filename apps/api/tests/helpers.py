@@ -9,6 +9,7 @@ from tests.factories import Session, get_category_id, get_current_time
 
 TIMEOUT_SECONDS = 30
 LIVE_SERVER_POOL_SIZE = 3
+NEW_PASSWORD = "a completely new password"
 
 
 def get_error(response):
@@ -47,6 +48,19 @@ def patch_item(client, item_id, **changes):
 def split_item(client, item_id, quantity, **changes):
     payload = {"id": uuid4(), "quantity": quantity, "changes": changes}
     return client.post(f"/items/{item_id}/split", json={**payload, "updated_at": build_timestamp()})
+
+
+def merge_item(client, item_id, part_id, **options):
+    return client.post(f"/items/{item_id}/merge", json={"part_id": part_id}, **options)
+
+
+def create_entry(client, headers=None, **fields):
+    return client.post("/shopping-entries", json=build_entry_payload(**fields), headers=headers)
+
+
+def change_password(client, current_password, **options):
+    payload = {"new_password": NEW_PASSWORD, "current_password": current_password}
+    return client.put("/account/password", json=payload, **options)
 
 
 def log_in(client, email, password):

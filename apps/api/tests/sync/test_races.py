@@ -10,7 +10,14 @@ from crisper.modules.accounts.models import User
 from crisper.modules.auth.models import EmailLink
 from crisper.modules.households.models import Household
 from tests.factories import PASSWORD, HouseholdFactory, Session, UserFactory
-from tests.helpers import build_item_payload, join_household, log_in, split_item, wait_until
+from tests.helpers import (
+    build_item_payload,
+    change_password,
+    join_household,
+    log_in,
+    split_item,
+    wait_until,
+)
 
 COUNT_BLOCKED_QUERIES = text(
     "SELECT count(*) FROM pg_stat_activity"
@@ -42,12 +49,8 @@ def transfer_to_member(owner_client, member):
 
 
 @pytest.fixture
-def build_redemption(anonymous_client, request_link_token):
-    def build_request_for(email):
-        verification = {"token": request_link_token(email)}
-        return partial(anonymous_client.post, "/auth/email-link/verify", json=verification)
-
-    return build_request_for
+def build_redemption(request_link_token, redeem_token):
+    return lambda email: partial(redeem_token, request_link_token(email))
 
 
 def test_user_joins_only_one_of_two_households(invitee_client):
@@ -95,11 +98,23 @@ def test_write_of_a_member_who_is_being_removed_is_refused(
 
 def test_member_who_is_being_removed_can_delete_their_account(owner_client, member, member_client):
     remove_member = partial(owner_client.delete, f"/household/members/{member.id}")
+    delete_account = partial(member_client.delete, "/account")
 
-    assert run_race(Household, remove_member, partial(member_client.delete, "/account")) == [
-        200,
-        204,
-    ]
+    assert run_race(Household, remove_member, delete_account) == [200, 204]
+
+
+def test_user_who_is_creating_a_household_can_delete_their_account(invitee_client):
+    create_household = partial(invitee_client.post, "/household", json={"name": "Flat 4"})
+    delete_account = partial(invitee_client.delete, "/account")
+
+    assert run_race(User, create_household, delete_account) == [201, 204]
+
+
+def test_account_that_is_being_deleted_cannot_create_a_household(invitee_client):
+    create_household = partial(invitee_client.post, "/household", json={"name": "Flat 4"})
+    delete_account = partial(invitee_client.delete, "/account")
+
+    assert run_race(User, delete_account, create_household) == [204, 401]
 
 
 @pytest.mark.parametrize("headers", [{}, {"Idempotency-Key": "create"}])
@@ -138,7 +153,6 @@ def test_password_that_is_being_revoked_starts_no_session(anonymous_client, buil
 
 def test_session_that_is_being_revoked_cannot_set_a_password(create_client, build_redemption):
     user = UserFactory(email_verified_at=None)
-    payload = {"current_password": PASSWORD, "new_password": "another password"}
-    change_password = partial(create_client(user).put, "/account/password", json=payload)
+    set_password = partial(change_password, create_client(user), PASSWORD)
 
-    assert run_race(User, build_redemption(user.email), change_password) == [200, 401]
+    assert run_race(User, build_redemption(user.email), set_password) == [200, 401]

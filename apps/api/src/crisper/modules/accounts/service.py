@@ -57,8 +57,15 @@ def change_password(caller: Caller, update: PasswordUpdate, now: datetime) -> No
 def delete_account(caller: Caller) -> None:
     """Delete the user; foreign keys delete or anonymize every row that references them."""
     if caller.member is not None:
-        withdraw_member(caller.member.household_id, caller.user_id)
-        publish_change(Change(type=ChangeType.HOUSEHOLD, household_id=caller.member.household_id))
+        end_membership(caller.member.household_id, caller.user_id)
     user = get_user(caller.user_id, for_update=True)
+    # The user may have created or joined a household since the request was authenticated.
+    if user.household_id is not None:
+        end_membership(user.household_id, user.id)
     db.session.execute(delete(EmailLink).where(EmailLink.email == user.email))
     db.session.delete(user)
+
+
+def end_membership(household_id: UUID, user_id: UUID) -> None:
+    withdraw_member(household_id, user_id)
+    publish_change(Change(type=ChangeType.HOUSEHOLD, household_id=household_id))

@@ -11,7 +11,7 @@ from crisper.modules.accounts.models import User
 from crisper.modules.categories.seeds import build_seed_categories
 from crisper.modules.households.models import INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, Household
 from crisper.modules.households.schemas import HouseholdCreate, HouseholdUpdate
-from crisper.modules.sessions.caller import Caller
+from crisper.modules.sessions.caller import Caller, UnauthenticatedError
 from crisper.modules.sync.service import HouseholdWrite
 
 
@@ -27,6 +27,9 @@ def get_household(caller: Caller) -> Household:
 
 
 def create_household(owner_id: UUID, details: HouseholdCreate, now: datetime) -> Household:
+    # Locking after the insert would deadlock with a concurrent deletion of the account.
+    if db.session.get(User, owner_id, with_for_update={"key_share": True}) is None:
+        raise UnauthenticatedError
     household = Household(
         **details.model_dump(),
         owner_id=owner_id,
