@@ -16,6 +16,7 @@ from crisper.modules.households.models import Household
 from crisper.modules.households.service import generate_invite_code
 from crisper.modules.items.models import AddedVia, Item, ItemStatus, StorageLocation, Unit
 from crisper.modules.media.models import Media
+from crisper.modules.products.models import Product
 from crisper.modules.shopping.models import ShoppingEntry
 
 PASSWORD = "correct horse battery"
@@ -132,3 +133,11 @@ class MediaFactory(ModelFactory):
 
     jpeg_data = b"image"
     created_at = factory.LazyFunction(get_current_time)
+
+
+class ProductFactory(ModelFactory):
+    class Meta:
+        model = Product
+
+    barcode = "0036000291452"
+    name = "Chopped Tomatoes"

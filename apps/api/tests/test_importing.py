@@ -14,7 +14,7 @@ from crisper.importing import clean_text, is_web_url
         ("Whole\x00milk\ud800", "Whole milk"),
     ],
 )
-def test_clean_text(text, expected):
+def test_text_becomes_one_storable_line(text, expected):
     assert clean_text(text) == expected
 
 

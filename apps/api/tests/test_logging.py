@@ -6,7 +6,7 @@ from sqlalchemy import text
 
 from dev.event_socket import EventSocket
 from dev.live_server import run_live_server
-from dev.smtp_inbox import SmtpInbox, extract_link_token, receive_mail
+from dev.smtp_inbox import extract_link_token, receive_mail
 from tests.factories import PASSWORD, Session
 from tests.helpers import build_authorization
 
@@ -16,11 +16,6 @@ LOCK_ACCOUNT_TABLES = text("LOCK TABLE users, email_links")
 @pytest.fixture
 def log_path(tmp_path):
     return tmp_path / "server.log"
-
-
-@pytest.fixture
-def inbox():
-    return SmtpInbox()
 
 
 @pytest.fixture

@@ -7,26 +7,20 @@ import trustme
 from aiosmtpd.controller import Controller
 from aiosmtpd.smtp import AuthResult
 
-from dev.live_server import find_free_port
-from dev.smtp_inbox import SmtpInbox, extract_link_token
-from tests.helpers import get_error, get_invalid_fields
+from dev.live_server import LOOPBACK_HOST, find_free_port
+from dev.smtp_inbox import extract_link_token
+from tests.helpers import TIMEOUT_SECONDS, get_error, get_invalid_fields
 
-HOST = "127.0.0.1"
 MAIL_SETTINGS = {
-    "mail_server": HOST,
+    "mail_server": LOOPBACK_HOST,
     "mail_default_sender": "Crisper <hello@example.com>",
-    "mail_timeout_seconds": 30,
+    "mail_timeout_seconds": TIMEOUT_SECONDS,
 }
 TRUSTED_AUTHORITY = trustme.CA()
 
 
 def authenticate_sender(_server, _session, _envelope, _mechanism, credentials):
     return AuthResult(success=tuple(credentials) == (b"crisper", b"smtp-secret"), handled=False)
-
-
-@pytest.fixture
-def inbox():
-    return SmtpInbox()
 
 
 @pytest.fixture
@@ -37,12 +31,16 @@ def start_smtp_server(inbox, monkeypatch):
             "SSL_CERT_FILE", stack.enter_context(TRUSTED_AUTHORITY.cert_pem.tempfile())
         )
 
-        def start_server(use_ssl=False, authority=TRUSTED_AUTHORITY, hostname=HOST, **options):
+        def start_server(
+            use_ssl=False, authority=TRUSTED_AUTHORITY, hostname=LOOPBACK_HOST, **options
+        ):
             context = ssl.create_default_context(ssl.Purpose.CLIENT_AUTH)
             authority.issue_cert(hostname).configure_cert(context)
             starttls_options = {"tls_context": context, "require_starttls": True}
             options |= {"ssl_context": context} if use_ssl else starttls_options
-            controller = Controller(inbox, HOST, find_free_port(), ready_timeout=30, **options)
+            controller = Controller(
+                inbox, LOOPBACK_HOST, find_free_port(), ready_timeout=TIMEOUT_SECONDS, **options
+            )
             controller.start()
             stack.callback(controller.stop)
             return {"mail_port": controller.port, "mail_use_ssl": use_ssl}
@@ -61,12 +59,11 @@ def request_link(create_configured_client, owner):
 
 @pytest.mark.parametrize("use_ssl", [False, True])
 def test_link_delivered_over_tls_signs_in(
-    start_smtp_server, request_link, inbox, anonymous_client, use_ssl
+    start_smtp_server, request_link, inbox, redeem_token, use_ssl
 ):
     request_link(**start_smtp_server(use_ssl))
 
-    verification = {"token": extract_link_token(inbox.messages[0].get_payload())}
-    assert anonymous_client.post("/auth/email-link/verify", json=verification).status_code == 200
+    assert redeem_token(extract_link_token(inbox.messages[0].get_payload())).status_code == 200
 
 
 def test_mail_goes_only_to_the_requested_address(start_smtp_server, request_link, inbox, owner):
@@ -113,8 +110,8 @@ def test_invalid_certificate_is_refused(start_smtp_server, request_link, use_ssl
     assert get_error(response) == (503, "mail_unavailable")
 
 
-def test_silent_server_times_out(request_link):
-    with socket.create_server((HOST, 0)) as listener:
+def test_unresponsive_server_times_out(request_link):
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
         response = request_link(mail_port=listener.getsockname()[1], mail_timeout_seconds=0.1)
 
     assert get_error(response) == (503, "mail_unavailable")

@@ -4,10 +4,9 @@ from uuid import uuid4
 
 import pytest
 
-from tests.access.rows import create_rows
+from tests.access.rows import build_valid_body, create_rows
 from tests.access.url_map import ROUTES
-from tests.factories import PASSWORD
-from tests.helpers import build_timestamp, reset_rate_limits
+from tests.helpers import reset_rate_limits
 
 UNUSUAL_VALUES = {
     "NUL byte": "contains \x00 NUL",
@@ -24,21 +23,6 @@ UNUSUAL_VALUES = {
 }
 BODY_FIELDS = [(route, field) for route in ROUTES for field in route.list_body_fields()]
 READ_PATHS = ("/account/export", "/items/history", "/items/export.csv", "/insights")
-
-
-def build_valid_body(ids):
-    """Return one body that satisfies every route's schema, since unknown fields are ignored."""
-    fields = {"name": "Tea", "location": "pantry", "updated_at": build_timestamp(), **ids}
-    return {
-        **fields,
-        **dict.fromkeys(("password", "current_password", "new_password"), PASSWORD),
-        **dict.fromkeys(("display_name", "invite_code", "quantity", "token"), "1"),
-        "changes": {},
-        "email": "sam@example.com",
-        "items": [fields],
-        "platform": "ios",
-        "timezone": "UTC",
-    }
 
 
 @pytest.mark.parametrize(("route", "field"), BODY_FIELDS, ids=str)

@@ -2,14 +2,10 @@ from uuid import uuid4
 
 import pytest
 
-from tests.access.rows import create_rows
+from tests.access.rows import build_valid_body, create_rows
 from tests.access.url_map import ROUTES
-from tests.factories import (
-    HouseholdFactory,
-    ItemFactory,
-    ShoppingEntryFactory,
-)
-from tests.helpers import build_timestamp, get_error
+from tests.factories import HouseholdFactory, ItemFactory, ShoppingEntryFactory
+from tests.helpers import get_error
 
 PRIVATE_NAME = "Private"
 ID_CASES = [(route, name) for route in ROUTES for name in route.find_id_names()]
@@ -20,16 +16,7 @@ READ_ROUTES = [route for route in ROUTES if route.method == "GET" and not route.
 
 
 def send_request(client, route, ids):
-    """Send one body that satisfies every route's schema, since unknown fields are ignored."""
-    fields = {
-        "name": "Tea",
-        "location": "pantry",
-        "quantity": "1",
-        "updated_at": build_timestamp(),
-        **ids,
-    }
-    body = {**fields, "changes": fields, "items": [fields]}
-    return client.open(route.build_path(ids), method=route.method, json=body)
+    return client.open(route.build_path(ids), method=route.method, json=build_valid_body(ids))
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ from sqlalchemy import Text, cast, select
 
 from crisper.database import Base
 from tests.factories import PASSWORD, ItemFactory, Session, UserFactory
-from tests.helpers import build_entry_payload, build_item_payload, log_in, split_item
+from tests.helpers import build_item_payload, create_entry, log_in, split_item
 
 OWNERSHIP_COLUMNS = [
     column
@@ -30,7 +30,7 @@ def test_no_table_keeps_anything_of_a_sole_member(
     payload = build_item_payload(household, name="Private item", quantity=2)
     owner_client.post("/items", json=payload, headers={"Idempotency-Key": "create"})
     split_item(owner_client, payload["id"], 1, status="used")
-    owner_client.post("/shopping-entries", json=build_entry_payload(name="Private entry"))
+    create_entry(owner_client, name="Private entry")
     owner_client.post("/categories", json={"name": "Private category"})
     log_in(owner_client, owner.email, "wrong password")
     request_link_token(owner.email)

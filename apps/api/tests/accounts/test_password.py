@@ -3,14 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.factories import PASSWORD, UserFactory, get_current_time
-from tests.helpers import build_authorization, get_error, log_in
-
-NEW_PASSWORD = "a completely new password"
-
-
-def change_password(client, current_password, **options):
-    payload = {"new_password": NEW_PASSWORD, "current_password": current_password}
-    return client.put("/account/password", json=payload, **options)
+from tests.helpers import NEW_PASSWORD, build_authorization, change_password, get_error, log_in
 
 
 @pytest.mark.parametrize(("password", "expected_status"), [(NEW_PASSWORD, 200), (PASSWORD, 401)])
@@ -49,10 +42,15 @@ def test_first_password_needs_no_current_one(create_client):
 
 @pytest.mark.parametrize(("age_minutes", "expected_status"), [(14, 204), (16, 403)])
 def test_email_link_replaces_the_current_password_for_15_minutes(
-    anonymous_client, owner, request_link_token, time_machine, age_minutes, expected_status
+    anonymous_client,
+    owner,
+    request_link_token,
+    redeem_token,
+    time_machine,
+    age_minutes,
+    expected_status,
 ):
-    verification = {"token": request_link_token(owner.email)}
-    token = anonymous_client.post("/auth/email-link/verify", json=verification).json["token"]
+    token = redeem_token(request_link_token(owner.email)).json["token"]
     time_machine.move_to(get_current_time() + timedelta(minutes=age_minutes))
 
     response = change_password(anonymous_client, None, headers=build_authorization(token))

@@ -12,11 +12,6 @@ SIGN_UP_FIELDS = {"display_name": "Robin", "timezone": "Pacific/Auckland"}
 
 
 @pytest.fixture
-def redeem_token(anonymous_client):
-    return lambda token: anonymous_client.post("/auth/email-link/verify", json={"token": token})
-
-
-@pytest.fixture
 def unverified_user(app):
     return UserFactory(email_verified_at=None)
 

@@ -6,7 +6,7 @@ from sqlalchemy import text
 
 from dev.event_socket import EventSocket
 from tests.factories import PASSWORD, Session
-from tests.helpers import LIVE_SERVER_POOL_SIZE, patch_item
+from tests.helpers import LIVE_SERVER_POOL_SIZE, change_password, patch_item
 
 TERMINATE_LISTENERS = text(
     "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
@@ -39,9 +39,9 @@ def test_message_after_authentication_closes_the_socket(open_socket, member_clie
 
 
 def test_user_without_a_household_is_closed_with_4403(live_server, invitee_client):
-    with closing(
-        EventSocket(live_server.address, json.dumps({"token": invitee_client.token}))
-    ) as socket:
+    message = json.dumps({"token": invitee_client.token})
+
+    with closing(EventSocket(live_server.address, message)) as socket:
         assert socket.receive_close_code() == 4403
 
 
@@ -73,7 +73,7 @@ def test_removed_member_is_closed_before_any_later_event(
         ("POST", "/household/leave", 4403),
     ],
 )
-def test_giving_up_access_closes_the_socket(open_socket, owner_client, method, path, expected_code):
+def test_loss_of_access_closes_the_socket(open_socket, owner_client, method, path, expected_code):
     socket = open_socket(owner_client.token)
 
     owner_client.open(path, method=method)
@@ -86,9 +86,7 @@ def test_password_change_closes_the_sockets_of_other_sessions(
 ):
     socket = open_socket(create_token(member))
 
-    member_client.put(
-        "/account/password", json={"current_password": PASSWORD, "new_password": "x" * 8}
-    )
+    change_password(member_client, PASSWORD)
 
     assert socket.receive_close_code() == 4401
 

@@ -4,9 +4,10 @@ from dev.live_server import WORKER_COUNT
 from tests.factories import HouseholdFactory, ItemFactory, ShoppingEntryFactory, UserFactory
 from tests.helpers import (
     build_authorization,
-    build_entry_payload,
     build_item_payload,
+    create_entry,
     join_household,
+    merge_item,
     patch_item,
     split_item,
 )
@@ -69,7 +70,7 @@ def test_split_sends_both_rows(member_socket, owner_client, item):
 def test_merge_announces_the_deleted_part(member_socket, owner_client, household, item):
     part = ItemFactory(household_id=household.id)
 
-    owner_client.post(f"/items/{item.id}/merge", json={"part_id": part.id})
+    merge_item(owner_client, item.id, part.id)
 
     assert [member_socket.receive_event()["type"] for _ in range(2)] == [
         "item.changed",
@@ -85,7 +86,7 @@ def test_deleting_a_category_sends_its_moved_items(member_socket, owner_client, 
 
 
 def test_new_entry_sends_shopping_changed(member_socket, owner_client):
-    entry = owner_client.post("/shopping-entries", json=build_entry_payload()).json
+    entry = create_entry(owner_client).json
 
     expected = {"type": "shopping.changed", "id": entry["id"], "revision": 1, "entry": entry}
     assert member_socket.receive_event() == expected
@@ -128,8 +129,8 @@ def test_joining_sends_household_changed(member_socket, invitee_client, househol
 
 def test_socket_gets_no_event_of_another_household(member_socket, owner_client, create_client):
     outsider_client = create_client(UserFactory(household_id=HouseholdFactory().id))
-    outsider_client.post("/shopping-entries", json=build_entry_payload(name="Theirs"))
+    create_entry(outsider_client, name="Theirs")
 
-    owner_client.post("/shopping-entries", json=build_entry_payload(name="Ours"))
+    create_entry(owner_client, name="Ours")
 
     assert member_socket.receive_event()["entry"]["name"] == "Ours"

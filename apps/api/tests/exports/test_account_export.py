@@ -1,3 +1,5 @@
+import pytest
+
 from crisper.modules.exports.schemas import AccountExportResponse
 from crisper.modules.items.models import ItemStatus
 from tests.factories import ItemFactory, ShoppingEntryFactory
@@ -9,17 +11,30 @@ def test_export_has_the_callers_profile(member_client):
     assert export["profile"] == member_client.get("/profile").json
 
 
-def test_export_has_the_households_data(member_client, household):
-    for status in ItemStatus:
-        ItemFactory(household_id=household.id, status=status)
-    ShoppingEntryFactory(household_id=household.id, name='Crème "fraîche"')
-
+def test_export_has_the_household(member_client):
     export = AccountExportResponse.model_validate(member_client.get("/account/export").json)
 
     assert export.household.name == "Flat 3"
-    assert len(export.categories) == 10
-    assert {item.status for item in export.items} == set(ItemStatus)
-    assert [entry.name for entry in export.shopping_entries] == ['Crème "fraîche"']
+
+
+def test_export_has_items_of_every_status(member_client, household):
+    for status in ItemStatus:
+        ItemFactory(household_id=household.id, status=status)
+
+    export = member_client.get("/account/export").json
+
+    assert {item["status"] for item in export["items"]} == set(ItemStatus)
+
+
+@pytest.mark.parametrize(
+    ("field", "path"), [("categories", "/categories"), ("shopping_entries", "/shopping-entries")]
+)
+def test_export_has_the_households_list(member_client, household, field, path):
+    ShoppingEntryFactory(household_id=household.id, name='Crème "fraîche"')
+
+    export = member_client.get("/account/export").json
+
+    assert export[field] == member_client.get(path).json
 
 
 def test_export_omits_other_households(member_client):

@@ -51,9 +51,15 @@ def test_refused_household_is_not_stored(member_client):
     assert load_rows(Household, name="Flat 4") == []
 
 
-@pytest.mark.parametrize(("path", "expected_status"), [("/household", 404), ("/items", 403)])
-def test_user_without_a_household_is_told_so(invitee_client, path, expected_status):
-    assert get_error(invitee_client.get(path)) == (expected_status, "household_required")
+def test_missing_household_is_not_found(invitee_client):
+    assert get_error(invitee_client.get("/household")) == (404, "household_required")
+
+
+@pytest.mark.parametrize(
+    "path", ["/items", "/items/export.csv", "/insights", "/lookup/barcode/95012346"]
+)
+def test_route_needs_a_household(invitee_client, path):
+    assert get_error(invitee_client.get(path)) == (403, "household_required")
 
 
 def test_members_are_listed_in_joining_order(owner_client, member):

@@ -4,16 +4,14 @@ import pytest
 
 from crisper.modules.items.models import ItemStatus
 from tests.factories import ItemFactory
+from tests.helpers import get_invalid_fields
 
 # London's clocks went forward on 28 March, inside the four weeks that start on 13 March.
 NOW = datetime(2027, 4, 9, 12, tzinfo=UTC)
 USED, DISCARDED = ItemStatus.USED, ItemStatus.DISCARDED
 EMPTY_TOTAL = {"item_count": 0, "priced_item_count": 0, "value": None}
 
-
-@pytest.fixture(autouse=True)
-def frozen_clock(time_machine):
-    time_machine.move_to(NOW, tick=False)
+pytestmark = pytest.mark.time_machine(NOW, tick=False)
 
 
 @pytest.fixture
@@ -175,9 +173,5 @@ def test_most_discarded_has_five_foods_at_most(get_insights, close_item):
 
 
 @pytest.mark.parametrize("days", [0, 367, "month"])
-def test_invalid_period_is_refused(get_insights, days):
-    assert list(get_insights(days)["error"]["fields"]) == ["days"]
-
-
-def test_insights_need_a_household(invitee_client):
-    assert invitee_client.get("/insights").status_code == 403
+def test_invalid_period_is_refused(member_client, days):
+    assert get_invalid_fields(member_client.get(f"/insights?days={days}")) == ["days"]

@@ -37,6 +37,6 @@ def test_full_last_page_has_no_cursor(member_client, household):
     "query", [{"cursor": "abc"}, {"cursor": f"{'9' * 18}_{'0' * 32}"}, {"limit": 0}, {"limit": 201}]
 )
 def test_invalid_query_is_refused(member_client, query):
-    assert get_invalid_fields(member_client.get("/items/history", query_string=query)) == list(
-        query
-    )
+    response = member_client.get("/items/history", query_string=query)
+
+    assert get_invalid_fields(response) == list(query)

@@ -3,15 +3,11 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import ItemFactory
-from tests.helpers import build_timestamp, get_invalid_fields, patch_item, split_item
+from tests.helpers import build_timestamp, get_invalid_fields, merge_item, patch_item, split_item
 
 
 def get_quantities(response):
     return sorted(item["quantity"] for item in response.json)
-
-
-def merge_part(client, item_id, part_id):
-    return client.post(f"/items/{item_id}/merge", json={"part_id": part_id})
 
 
 @pytest.fixture
@@ -107,7 +103,7 @@ def test_part_needs_its_own_id(member_client, item, split_payload):
 def test_merge_restores_the_whole_purchase(member_client, item):
     _, part = split_item(member_client, item.id, 2, status="used").json
 
-    (row,) = merge_part(member_client, item.id, part["id"]).json
+    (row,) = merge_item(member_client, item.id, part["id"]).json
 
     assert (row["quantity"], row["fraction"]) == (6, 1)
 
@@ -115,7 +111,7 @@ def test_merge_restores_the_whole_purchase(member_client, item):
 def test_merge_removes_the_part_from_the_history(member_client, item):
     _, part = split_item(member_client, item.id, 2, status="used").json
 
-    merge_part(member_client, item.id, part["id"])
+    merge_item(member_client, item.id, part["id"])
 
     assert member_client.get("/items/history").json == []
 
@@ -124,7 +120,7 @@ def test_merge_keeps_another_members_use(member_client, owner_client, item):
     _, part = split_item(member_client, item.id, 2, status="used").json
     split_item(owner_client, item.id, 1, status="used")
 
-    assert get_quantities(merge_part(member_client, item.id, part["id"])) == [5]
+    assert get_quantities(merge_item(member_client, item.id, part["id"])) == [5]
 
 
 @pytest.mark.parametrize("changes", [{"status": "used"}, {"location": "freezer"}])
@@ -134,7 +130,7 @@ def test_merge_after_the_remainder_was_closed_restores_the_part(
     _, part = split_item(member_client, item.id, 2, **changes).json
     patch_item(owner_client, item.id, status="discarded")
 
-    merge_part(member_client, item.id, part["id"])
+    merge_item(member_client, item.id, part["id"])
 
     rows = member_client.get("/items").json
     assert [(row["quantity"], row["location"]) for row in rows] == [(2, "fridge")]
@@ -144,7 +140,7 @@ def test_merge_leaves_a_closed_remainder_unchanged(member_client, owner_client, 
     _, part = split_item(member_client, item.id, 2, status="used").json
     remainder = patch_item(owner_client, item.id, status="discarded").json
 
-    merge_part(member_client, item.id, part["id"])
+    merge_item(member_client, item.id, part["id"])
 
     assert member_client.get("/items/history").json == [remainder]
 
@@ -153,17 +149,17 @@ def test_merge_does_not_reopen_an_item_that_was_closed_before_the_split(member_c
     patch_item(member_client, item.id, status="used")
     _, part = split_item(member_client, item.id, 2, status="discarded").json
 
-    (row,) = merge_part(member_client, item.id, part["id"]).json
+    (row,) = merge_item(member_client, item.id, part["id"]).json
 
     assert (row["quantity"], row["status"]) == (6, "used")
 
 
 def test_item_cannot_be_merged_into_itself(member_client, item):
-    assert get_invalid_fields(merge_part(member_client, item.id, item.id)) == ["part_id"]
+    assert get_invalid_fields(merge_item(member_client, item.id, item.id)) == ["part_id"]
 
 
 @pytest.mark.parametrize("part_fields", [{"unit": "kg"}, {"quantity": 9999}])
 def test_incompatible_part_is_refused(member_client, household, item, part_fields):
     part = ItemFactory(household_id=household.id, **part_fields)
 
-    assert get_invalid_fields(merge_part(member_client, item.id, part.id)) == ["part_id"]
+    assert get_invalid_fields(merge_item(member_client, item.id, part.id)) == ["part_id"]

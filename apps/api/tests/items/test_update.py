@@ -59,7 +59,6 @@ def test_deleted_item_leaves_the_list(member_client, item):
 def test_edit_of_a_deleted_item_is_not_found(member_client, owner_client, item):
     owner_client.delete(f"/items/{item.id}")
 
-    assert get_error(patch_item(member_client, item.id, name="Duck eggs")) == (
-        404,
-        "item_not_found",
-    )
+    response = patch_item(member_client, item.id, name="Duck eggs")
+
+    assert get_error(response) == (404, "item_not_found")

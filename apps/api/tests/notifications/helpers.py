@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 
 # When the tests' requests are made. The scheduler's clock is passed to each run.
 REQUEST_TIME = datetime(2027, 1, 10, 6, tzinfo=UTC)
+DIGEST_TIME = "2027-01-10T08:00Z"
 
 
 def register_device(client, token, platform="ios"):

@@ -53,8 +53,8 @@ def block_run(sender, run_at, owner):
 def test_only_the_enabled_kinds_are_sent(
     owner_client, due_items, run_at, digest_enabled, alerts_enabled, expected_titles
 ):
-    switches = {"digest_enabled": digest_enabled, "alerts_enabled": alerts_enabled}
-    owner_client.patch("/profile", json=switches)
+    preferences = {"digest_enabled": digest_enabled, "alerts_enabled": alerts_enabled}
+    owner_client.patch("/profile", json=preferences)
 
     assert get_titles(run_at(FIRST_RUN)) == expected_titles
 

@@ -2,9 +2,7 @@ import pytest
 
 from tests.factories import ItemFactory, get_category_id
 from tests.helpers import patch_item
-from tests.notifications.helpers import REQUEST_TIME, get_titles
-
-DIGEST_TIME = "2027-01-10T08:00Z"
+from tests.notifications.helpers import DIGEST_TIME, REQUEST_TIME, get_titles
 
 pytestmark = pytest.mark.time_machine(REQUEST_TIME)
 

@@ -23,7 +23,7 @@ def is_digest_logged():
     return bool(load_rows(NotificationLog))
 
 
-def test_ios_payload(gorush, send_digest):
+def test_ios_push_has_the_apns_fields(gorush, send_digest):
     send_digest()
 
     assert gorush.notifications == [
@@ -39,7 +39,7 @@ def test_ios_payload(gorush, send_digest):
     ]
 
 
-def test_android_payload(owner_client, gorush, send_digest):
+def test_android_push_has_the_fcm_fields(owner_client, gorush, send_digest):
     register_device(owner_client, "android-phone", "android")
 
     send_digest()

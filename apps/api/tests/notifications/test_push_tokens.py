@@ -2,10 +2,8 @@ import pytest
 
 from crisper.modules.notifications.models import NotificationLog, PushToken, ReminderRun
 from tests.factories import PASSWORD, load_rows
-from tests.helpers import get_invalid_fields
-from tests.notifications.helpers import get_user_ids, register_device
-
-DIGEST_TIME = "2027-01-10T08:00Z"
+from tests.helpers import change_password, get_invalid_fields
+from tests.notifications.helpers import DIGEST_TIME, get_user_ids, register_device
 
 
 def load_tokens():
@@ -40,9 +38,8 @@ def test_signing_out_deletes_only_that_sessions_token(owner, owner_client, creat
 
 def test_password_change_deletes_the_tokens_of_other_sessions(owner, owner_client, create_client):
     register_device(create_client(owner), "lost-phone")
-    payload = {"current_password": PASSWORD, "new_password": "another password"}
 
-    owner_client.put("/account/password", json=payload)
+    change_password(owner_client, PASSWORD)
 
     assert load_tokens() == ["owner-phone"]
 

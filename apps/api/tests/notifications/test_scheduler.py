@@ -1,4 +1,3 @@
-import os
 import subprocess
 import sys
 from datetime import datetime, timedelta
@@ -7,20 +6,18 @@ import pytest
 
 from crisper.modules.notifications.models import NotificationLog, PushToken
 from crisper.modules.notifications.scheduler import purge_expired_rows
-from dev.live_server import API_DIRECTORY
+from dev.live_server import API_DIRECTORY, build_environment
 from tests.factories import get_current_time, load_rows
 from tests.helpers import TIMEOUT_SECONDS, wait_until
+
+GORUSH_SENDER = "crisper.modules.notifications.gorush:create_sender"
 
 
 @pytest.fixture
 def scheduler_process(settings, gorush, owner_client, expired_item):
     """The production command with the gorush sender, once it has sent the owner's digest."""
     owner_client.patch("/profile", json={"digest_time": "00:00"})
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "PUSH_SENDER": "crisper.modules.notifications.gorush:create_sender",
-    }
+    environment = build_environment(settings) | {"PUSH_SENDER": GORUSH_SENDER}
     command = [sys.executable, "-m", "flask", "--app", "crisper.wsgi", "run-scheduler"]
     with subprocess.Popen(command, cwd=API_DIRECTORY, env=environment) as process:
         try:

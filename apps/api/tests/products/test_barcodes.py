@@ -26,7 +26,7 @@ UPC_E_PAIRS = [
         ("15012345678907", "15012345678907"),
     ],
 )
-def test_normalize_barcode(code, expected):
+def test_code_is_padded_to_8_or_13_digits(code, expected):
     assert normalize_barcode(code) == expected
 
 
@@ -61,5 +61,5 @@ def test_incompressible_code_has_one_catalogue_key(gtin):
         ("21123450045012", None),
     ],
 )
-def test_find_in_store_prefix(code, expected):
+def test_only_an_in_store_code_has_a_prefix(code, expected):
     assert find_in_store_prefix(code) == expected

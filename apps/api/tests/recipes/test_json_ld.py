@@ -97,7 +97,7 @@ def test_image_reference_is_resolved():
         ({}, None),
     ],
 )
-def test_total_minutes(times, expected):
+def test_only_valid_durations_give_total_minutes(times, expected):
     assert parse_node(times).total_minutes == expected
 
 

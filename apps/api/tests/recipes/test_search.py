@@ -4,6 +4,7 @@ from crisper.database import db
 from crisper.modules.recipes.food_names import FOOD_NAMES
 from crisper.modules.recipes.importer import store_recipes
 from crisper.modules.recipes.json_ld import ImportedRecipe
+from tests.helpers import get_invalid_fields
 
 
 @pytest.fixture
@@ -127,5 +128,5 @@ def test_query_without_a_match_gives_an_empty_list(search_recipes, query):
 
 
 @pytest.mark.parametrize("query", [None, "", "milk\x00", "a" * 401, "a,b,c,d,e,f,g"])
-def test_invalid_query_is_refused(search_recipes, query):
-    assert list(search_recipes(query)["error"]["fields"]) == ["q"]
+def test_invalid_query_is_refused(member_client, query):
+    assert get_invalid_fields(member_client.get("/recipes", query_string={"q": query})) == ["q"]

@@ -2,8 +2,8 @@ import pytest
 
 from tests.factories import ShoppingEntryFactory, save_rows
 from tests.helpers import (
-    build_entry_payload,
     build_timestamp,
+    create_entry,
     get_error,
     get_invalid_fields,
     get_names,
@@ -13,10 +13,6 @@ from tests.helpers import (
 @pytest.fixture
 def entry_path(household):
     return f"/shopping-entries/{ShoppingEntryFactory(household_id=household.id).id}"
-
-
-def create_entry(client, **fields):
-    return client.post("/shopping-entries", json=build_entry_payload(**fields))
 
 
 def test_entry_is_shared_with_the_household(member_client, owner_client):

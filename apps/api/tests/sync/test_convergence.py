@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 import pytest
 
 from tests.factories import UserFactory
-from tests.helpers import build_entry_payload, build_item_payload
+from tests.helpers import build_item_payload, create_entry
 from tests.sync.simulation import QueuedWrite, SimulatedPhone
 
 STEP_COUNT = 120
@@ -65,7 +65,7 @@ def select_compared_fields(row):
 
 
 @pytest.fixture(params=[1, 2, 3], ids="seed={}".format)
-def settled_phones(request, household, owner_client, create_client, open_socket):
+def synchronized_phones(request, household, owner_client, create_client, open_socket):
     random = Random(request.param)
     users = UserFactory.create_batch(3, household_id=household.id)
     phones = [SimulatedPhone(create_client(user), open_socket) for user in users]
@@ -76,20 +76,20 @@ def settled_phones(request, household, owner_client, create_client, open_socket)
     for phone in phones:
         phone.flush_queue()
     # Events arrive in commit order, so this write's event is the last one.
-    owner_client.post("/shopping-entries", json=build_entry_payload())
+    create_entry(owner_client)
     for phone in phones:
         phone.apply_events_until("shopping.changed")
     return phones
 
 
-def test_every_phone_converges_on_the_servers_rows(settled_phones, owner_client):
+def test_every_phone_converges_on_the_servers_rows(synchronized_phones, owner_client):
     server_items = {item["id"]: item for item in owner_client.get("/items").json}
 
-    assert [phone.get_items() for phone in settled_phones] == [server_items] * 3
+    assert [phone.get_items() for phone in synchronized_phones] == [server_items] * 3
 
 
-def test_every_acknowledged_write_is_applied_exactly_once(settled_phones, owner_client):
-    writes = [write for phone in settled_phones for write in phone.acknowledged_writes]
+def test_every_acknowledged_write_is_applied_exactly_once(synchronized_phones, owner_client):
+    writes = [write for phone in synchronized_phones for write in phone.acknowledged_writes]
 
     items = {item["id"]: select_compared_fields(item) for item in owner_client.get("/items").json}
 

@@ -5,11 +5,12 @@ import pytest
 
 from tests.factories import HouseholdFactory, get_current_time
 from tests.helpers import (
-    build_entry_payload,
     build_item_payload,
+    create_entry,
     get_error,
     get_names,
     join_household,
+    merge_item,
     split_item,
 )
 
@@ -18,10 +19,6 @@ KEY_HEADER = {"Idempotency-Key": str(uuid4())}
 
 def describe_response(response):
     return response.status_code, response.text, response.headers["Household-Revision"]
-
-
-def create_entry(client, headers, **fields):
-    return client.post("/shopping-entries", json=build_entry_payload(**fields), headers=headers)
 
 
 def test_replayed_delete_repeats_its_response(member_client, item):
@@ -34,10 +31,9 @@ def test_replayed_delete_repeats_its_response(member_client, item):
 
 def test_replayed_merge_repeats_its_response(member_client, item):
     _, part = split_item(member_client, item.id, 2, status="used").json
-    request = {"json": {"part_id": part["id"]}, "headers": KEY_HEADER}
-    expected = member_client.post(f"/items/{item.id}/merge", **request)
+    expected = merge_item(member_client, item.id, part["id"], headers=KEY_HEADER)
 
-    response = member_client.post(f"/items/{item.id}/merge", **request)
+    response = merge_item(member_client, item.id, part["id"], headers=KEY_HEADER)
 
     assert describe_response(response) == describe_response(expected)
 
