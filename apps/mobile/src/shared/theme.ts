@@ -79,6 +79,7 @@ export const fontFamilies = {
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 40, lineHeight: 48, letterSpacing: -0.8 },
   title: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  code: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 34, letterSpacing: 1 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
   name: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22, letterSpacing: 0 },
   body: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22, letterSpacing: 0 },

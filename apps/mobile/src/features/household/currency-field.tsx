@@ -1,11 +1,5 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { FieldButton } from '../../components/field-frame';
-import { OptionSheet } from '../../components/option-sheet';
-import { Section } from '../../components/section';
-import { Text } from '../../components/text';
-import { sizes, useTheme } from '../../shared/theme';
+import { useMemo, type ReactNode } from 'react';
+import { SelectField } from '../../components/select-field';
 import { describeCurrency, listCurrencyOptions } from './currencies';
 
 interface CurrencyFieldProps {
@@ -14,35 +8,15 @@ interface CurrencyFieldProps {
 }
 
 export function CurrencyField({ currency, onChange }: CurrencyFieldProps): ReactNode {
-  const { colors } = useTheme();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const description = describeCurrency(currency);
-
+  const options = useMemo(() => listCurrencyOptions(currency), [currency]);
   return (
-    <Section title="Currency">
-      <FieldButton
-        accessibilityLabel={`Currency: ${description}`}
-        onPress={() => setIsSheetOpen(true)}
-      >
-        <Text style={styles.value}>{description}</Text>
-        <ChevronDown size={sizes.iconMedium} color={colors.onSurface} />
-      </FieldButton>
-      <Text variant="caption" color="muted">
-        {"Used for prices and Insights. Prices you've already entered aren't converted."}
-      </Text>
-      {isSheetOpen && (
-        <OptionSheet
-          title="Currency"
-          options={listCurrencyOptions(currency)}
-          selectedValue={currency}
-          onSelect={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </Section>
+    <SelectField
+      label="Currency"
+      options={options}
+      value={currency}
+      valueText={describeCurrency(currency)}
+      hint="Used for prices and Insights. Prices you've already entered aren't converted."
+      onChange={onChange}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  value: { flexGrow: 1 },
-});

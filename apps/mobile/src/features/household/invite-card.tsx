@@ -15,9 +15,6 @@ import { regenerateInviteCode } from './household-queries';
 import { buildInviteMessage, formatInviteCode } from './invite-code';
 import { useMembership } from './membership-context';
 
-/** The largest text that fits beside the two buttons on a 390-point screen. */
-const CODE_TEXT_STYLE = { fontSize: 24, letterSpacing: 1 };
-
 export function InviteCard(): ReactNode {
   const { household, isOwner } = useMembership();
   const { clipboard, sharing } = useAdapters();
@@ -47,11 +44,10 @@ export function InviteCard(): ReactNode {
       <View style={styles.row}>
         <View style={styles.code}>
           <Text
-            variant="title"
+            variant="code"
             // The spaces make a screen reader spell the code.
             accessibilityLabel={`Invite code ${Array.from(household.invite_code).join(' ')}`}
             selectable
-            style={CODE_TEXT_STYLE}
           >
             {formatInviteCode(household.invite_code)}
           </Text>
