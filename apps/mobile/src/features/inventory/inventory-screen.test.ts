@@ -112,7 +112,7 @@ test('moving a selected item out of the freezer shortens its date', async () => 
 
   await pressInSheet('radio', 'Fridge');
 
-  expect(screen.getByLabelText('Beef mince, 1 piece, fridge, 1 day left')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Beef mince, 1 piece, fridge, 2 days left')).toBeOnTheScreen();
 });
 
 test('"Today" becomes "Expired" after a night in the background', async () => {
