@@ -39,7 +39,7 @@ test('recipes without food', async ({ page, owner }) => {
   await openApp(page, owner, '/recipes');
   await expect(page.getByText('Nothing to cook with yet')).toBeVisible();
   await captureScreen(page, 'recipes-empty');
-  await owner.addItem({ name: 'Kombucha', daysLeft: 2 });
+  await owner.addItem({ name: 'Okra', daysLeft: 2 });
   await expect(page.getByText('No recipes found')).toBeVisible();
   await captureScreen(page, 'recipes-no-matches');
 });

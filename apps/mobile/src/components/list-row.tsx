@@ -55,7 +55,7 @@ export function ListRow({
         )}
         {isNarrow && valueText}
       </View>
-      {valueIcon}
+      {!isNarrow && valueIcon}
       {!isNarrow && valueText}
       {trailing}
     </>

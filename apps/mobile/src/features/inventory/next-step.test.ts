@@ -8,6 +8,7 @@ const milk = buildItem({ name: 'Milk', daysLeft: 2 });
 test.each([
   ['Use Salmon today', [expiredSpinach, salmon, milk]],
   ['Use Milk within 2 days', [milk]],
+  ['Use Cheddar today', [buildItem({ name: 'Extra mature farmhouse cheddar', daysLeft: 0 })]],
   ['Spinach expired', [expiredSpinach]],
   ['Nothing needs using yet', []],
 ])('the title reads "%s"', (expectedTitle, expiringItems) => {

@@ -1,8 +1,15 @@
 import type { MascotMessage } from '../../components/mascot-card';
 import type { Item } from '../../services/api/types';
 import type { IsoDate } from '../../shared/dates';
+import { findFood } from '../foods/find-food';
 import { describeItems } from './item-writes';
 import { getDaysLeft, isExpired } from './urgency';
+
+const MAX_TITLE_NAME_LENGTH = 24;
+
+function getShortName({ name }: Item): string {
+  return name.length <= MAX_TITLE_NAME_LENGTH ? name : (findFood(name)?.name ?? name);
+}
 
 function describeTimeLeft(daysLeft: number): string {
   if (daysLeft === 0) return 'today';
@@ -22,7 +29,7 @@ export function getNextStep(expiringItems: readonly Item[], today: IsoDate): Mas
     return {
       mood: 'worried',
       tone: 'orange',
-      title: `Use ${nextItem.name} ${describeTimeLeft(getDaysLeft(nextItem, today) ?? 0)}`,
+      title: `Use ${getShortName(nextItem)} ${describeTimeLeft(getDaysLeft(nextItem, today) ?? 0)}`,
       message: counts.filter(Boolean).join(', ') || 'Everything else can wait',
     };
   }

@@ -18,6 +18,7 @@ export function PortionField({ item, initialQuantity, onChange }: PortionFieldPr
   const [text, setText] = useState(formatDecimalInput(initialQuantity));
   const schema = createQuantitySchema(item.quantity);
   const result = schema.safeParse(text);
+  const isPair = hasMultiplePieces(item) && item.quantity === 2;
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -46,7 +47,7 @@ export function PortionField({ item, initialQuantity, onChange }: PortionFieldPr
       />
       <ChipRow>
         {hasMultiplePieces(item) && renderChip('One', 1)}
-        {renderChip('Half', getHalfQuantity(item))}
+        {!isPair && renderChip('Half', getHalfQuantity(item))}
         {renderChip('All', item.quantity)}
       </ChipRow>
     </>
